@@ -1,0 +1,39 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { homedir } from 'node:os';
+import { delimiter, join } from 'node:path';
+
+export const isRoot = process.getuid?.() === 0;
+
+// PostgreSQL refuses to run as root, and the account it runs as instead cannot read root's home.
+const toolsFolder = process.env.TIPTRACK_TOOLS ?? (isRoot ? '/var/cache/tiptrack' : join(homedir(), '.cache/tiptrack'));
+
+/**
+ * Every copy of a program on PATH, in order.
+ * @param {string} name
+ */
+export function findOnPath(name) {
+  return (process.env.PATH ?? '')
+    .split(delimiter)
+    .map((folder) => join(folder, name))
+    .filter((path) => existsSync(path));
+}
+
+/**
+ * The folder of a conda-forge package's programs, installed on first use; undefined if it cannot be had.
+ * @param {string} name
+ * @param {string} versions
+ */
+export function fromCondaForge(name, versions) {
+  const prefix = join(toolsFolder, `${name}-${versions.replaceAll(/[^\d.]+/g, '-').replace(/^-/, '')}`);
+  const finished = join(prefix, '.installed');
+  if (!existsSync(finished)) {
+    if (findOnPath('micromamba').length === 0) return undefined;
+    console.error(`Installing ${name} ${versions} from conda-forge into ${prefix}`);
+    rmSync(prefix, { recursive: true, force: true });
+    const args = ['create', '-qy', '-p', prefix, '--override-channels', '-c', 'conda-forge', name + versions];
+    if (spawnSync('micromamba', args, { stdio: ['ignore', 2, 2] }).status !== 0) return undefined;
+    writeFileSync(finished, '');
+  }
+  return join(prefix, 'bin');
+}
