@@ -1,0 +1,51 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { radius, size, space, useColors } from './theme';
+
+interface SegmentsProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A choice among two to four short options. */
+export function Segments<Value extends string | number>({ label, options, value, onChange }: SegmentsProps<Value>) {
+  const colors = useColors();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: colors.tint }]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={({ pressed }) => [
+              styles.segment,
+              pressed && { backgroundColor: colors.rule },
+              chosen && { backgroundColor: colors.accent },
+            ]}
+          >
+            <Text variant="smallStrong" color={chosen ? 'onAccent' : 'ink'} align="center">
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+  segment: {
+    flexGrow: 1,
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+});
