@@ -12,6 +12,7 @@ export default defineConfig({
   fullyParallel: true,
   workers: Math.min(availableParallelism(), 8),
   retries: 0,
+  forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   // Limits for a test that hangs, with room for a busy machine.
   timeout: 90_000,

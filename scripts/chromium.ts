@@ -21,3 +21,5 @@ export function findChromium(): string {
     'The browser tests need Chromium or Chrome. Install it (apt install chromium), or set CHROMIUM_PATH to its program.',
   );
 }
+
+if (import.meta.main) console.log(findChromium());

@@ -4,6 +4,7 @@ import type { RuleTester } from 'oxlint/plugins-dev';
 
 type Rule = Parameters<RuleTester['run']>[1];
 type Visitor = ReturnType<NonNullable<Rule['create']>>;
+type Node = Parameters<NonNullable<Visitor[string]>>[0];
 
 /** A source folder and what is in it, top floor first. */
 type Houses = Record<string, string[][]>;
@@ -26,8 +27,9 @@ const floors: Rule = {
       return { Program: (node) => context.report({ node, message: `Give ${here} a floor in .oxlintrc.json.` }) };
     }
 
-    const check = ({ source }: { source: { range: [number, number]; value?: unknown } | null }) => {
-      if (typeof source?.value !== 'string' || !/^(\.|@\/)/.test(source.value)) return;
+    const check = (node: Node) => {
+      const source = 'source' in node ? node.source : null;
+      if (source?.type !== 'Literal' || typeof source.value !== 'string' || !/^(\.|@\/)/.test(source.value)) return;
       const there = roomOf(resolve(dirname(context.filename), source.value.replace(/^@/, house.root)));
       if (depthOf(there) >= 0 && depthOf(there) < depthOf(here)) {
         context.report({ node: source, message: `${here} may not import from ${there}, which is on a higher floor.` });
@@ -45,7 +47,7 @@ const floors: Rule = {
 /** A rule that reports whatever matches one of the selectors. */
 const forbid = (message: string, selectors: string[]): Rule => ({
   create: (context) => ({
-    [selectors.join(', ')]: (node: { range: [number, number] }) => context.report({ node, message }),
+    [selectors.join(', ')]: (node: Node) => context.report({ node, message }),
   }),
 });
 
@@ -66,7 +68,17 @@ const runsOnHermes = forbid('Hermes, which runs the app on phones, lacks this. N
   'Property[key.name="signDisplay"]',
 ]);
 
+const noSkippedTests = forbid('Every test runs every time.', [
+  'MemberExpression[property.name=/^(skip|skipIf|runIf|only|todo|fixme)$/][object.name=/^(test|it|describe)$/]',
+  'MemberExpression[property.name=/^(skip|only|fixme)$/][object.property.name=/^(describe|concurrent)$/]',
+]);
+
 export default {
   meta: { name: 'tiptrack' },
-  rules: { floors, 'no-system-clock': noSystemClock, 'runs-on-hermes': runsOnHermes },
+  rules: {
+    floors,
+    'no-system-clock': noSystemClock,
+    'runs-on-hermes': runsOnHermes,
+    'no-skipped-tests': noSkippedTests,
+  },
 };

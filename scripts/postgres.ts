@@ -2,11 +2,11 @@ import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, globSync, mkdtempSync, realpathSync, rmSync, writeFileSync } from 'node:fs';
-import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { freePort } from './free-port.ts';
 import { findOnPath, fromCondaForge, isRoot } from './launcher/programs.js';
 
 export type PostgresSettings = Record<string, string | number>;
@@ -54,7 +54,7 @@ export async function startPostgres({ settings = {} }: { settings?: PostgresSett
   };
 }
 
-export function findPostgres(): string {
+function findPostgres(): string {
   const installed = [...findOnPath('initdb'), ...globSync('/usr/lib/postgresql/*/bin/initdb')];
   const binDir =
     installed.map((initdb) => dirname(realpathSync(initdb))).find(holdsUsableServer) ??
@@ -80,14 +80,6 @@ function createCluster(binDir: string, password: string): string {
   const args = '-D data -U postgres -A scram-sha-256 --pwfile password -E UTF8 --no-locale --no-sync'.split(' ');
   execFileSync(join(binDir, 'initdb'), args, { ...account, cwd: folder, stdio: 'pipe' });
   return folder;
-}
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
 }
 
 async function launchServer(binDir: string, folder: string, port: number, settings: PostgresSettings) {

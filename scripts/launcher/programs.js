@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { existsSync, renameSync, rmSync, symlinkSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { delimiter, join } from 'node:path';
 
@@ -25,15 +26,19 @@ export function findOnPath(name) {
  * @param {string} versions
  */
 export function fromCondaForge(name, versions) {
-  const prefix = join(toolsFolder, `${name}-${versions.replaceAll(/[^\d.]+/g, '-').replace(/^-/, '')}`);
-  const finished = join(prefix, '.installed');
-  if (!existsSync(finished)) {
+  const link = join(toolsFolder, [name, ...(versions.match(/[\d.]+/g) ?? [])].join('-'));
+  if (!existsSync(link)) {
     if (findOnPath('micromamba').length === 0) return undefined;
-    console.error(`Installing ${name} ${versions} from conda-forge into ${prefix}`);
-    rmSync(prefix, { recursive: true, force: true });
+    console.error(`Installing ${name} ${versions} from conda-forge into ${toolsFolder}`);
+    // The link appears last and at once, so an interrupted or simultaneous install is never taken for a whole one.
+    const prefix = `${link}.${randomUUID().slice(0, 8)}`;
     const args = ['create', '-qy', '-p', prefix, '--override-channels', '-c', 'conda-forge', name + versions];
-    if (spawnSync('micromamba', args, { stdio: ['ignore', 2, 2] }).status !== 0) return undefined;
-    writeFileSync(finished, '');
+    if (spawnSync('micromamba', args, { stdio: ['ignore', 2, 2] }).status !== 0) {
+      rmSync(prefix, { recursive: true, force: true });
+      return undefined;
+    }
+    symlinkSync(prefix, `${prefix}.link`);
+    renameSync(`${prefix}.link`, link);
   }
-  return join(prefix, 'bin');
+  return join(link, 'bin');
 }
