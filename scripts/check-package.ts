@@ -57,7 +57,6 @@ async function checkWebBuild(origin: string): Promise<void> {
     assert.equal(script.headers.get('content-encoding'), 'br', `${path} is not sent compressed.`);
     assets.push(...((await script.text()).match(/(?<=")\/app\/assets\/[^"]+/g) ?? []));
   }
-  // npm leaves out of a package whatever lies in a folder named node_modules, which is where fonts come from.
   assert.notEqual(assets.length, 0, 'The scripts name no font or image.');
   for (const path of assets) assert.equal((await fetch(origin + path, { method: 'HEAD' })).status, 200, path);
 }
