@@ -1,4 +1,4 @@
-import axios, { AxiosError, type AxiosAdapter, type AxiosInstance, isAxiosError } from 'axios';
+import axios, { type AxiosAdapter, AxiosError, type AxiosInstance, isAxiosError } from 'axios';
 import axiosRetry, { exponentialDelay, isRetryableError } from 'axios-retry';
 import * as v from 'valibot';
 
@@ -10,6 +10,8 @@ export const BaseUrl = v.pipe(
   ),
   v.transform((url) => url.replace(/\/+$/, '')),
 );
+
+export const Secret = v.pipe(v.string(), v.trim(), v.regex(/^[!-~]+$/, 'Expected a secret without spaces'));
 
 export interface OutboundOptions {
   /** How messages call the other side, at the start of a sentence. */
@@ -25,6 +27,11 @@ export interface OutboundOptions {
 
 const maxAnswerBytes = 64 * 1024 * 1024;
 const maxRetryDelayMs = 10_000;
+
+/** For a request whose refusals mean something to the caller. */
+export const accepting = (...statuses: number[]) => ({
+  validateStatus: (status: number) => status === 200 || statuses.includes(status),
+});
 
 const isLoopback = (url: string) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
 const isTooLarge = (error: AxiosError) => error.message.startsWith('maxContentLength');
@@ -82,7 +89,7 @@ export function createOutbound(options: OutboundOptions, Failure: new (message: 
 
   axiosRetry(http, {
     retries: 3,
-    retryCondition: (error) => isRetryableError(error) && !axios.isCancel(error) && !isTooLarge(error as AxiosError),
+    retryCondition: (error) => isRetryableError(error) && !axios.isCancel(error) && !isTooLarge(error),
     retryDelay: (attempt, error) => Math.min(exponentialDelay(attempt, error, 75), maxRetryDelayMs),
   });
   http.interceptors.response.use(

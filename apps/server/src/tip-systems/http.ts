@@ -1,7 +1,7 @@
-import { type OutboundOptions, answerReader, createOutbound } from '../platform/outbound.ts';
+import { answerReader, createOutbound, type OutboundOptions } from '../platform/outbound.ts';
 import { TipSystemError } from './tip-system.ts';
 
-export { BaseUrl } from '../platform/outbound.ts';
+export { BaseUrl, Secret, accepting } from '../platform/outbound.ts';
 
 /** Pass `validateStatus` with a request to accept a 404 or a 422. */
 export const createHttp = (options: OutboundOptions) => createOutbound(options, TipSystemError);
