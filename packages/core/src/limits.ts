@@ -15,4 +15,6 @@ export const limits = {
   minPasswordLength: 8,
   maxPasswordLength: 200,
   maxBankAccounts: 5,
+  maxCashEditsPerShift: 20,
+  maxQuestionsPerShift: 10,
 } as const;

@@ -49,6 +49,8 @@ function statementOf(
   };
 }
 
+export const emptyStatement = statementOf([], [], { carriedOver: ZERO, corrections: ZERO });
+
 const broughtIn = (position: Position) => ({
   carriedOver: cents(position.drawn - sumOf(position.draws, (draw) => draw.amount)),
   corrections: position.late,

@@ -1,4 +1,4 @@
-import { type Expression, type RawBuilder, type Selectable, sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 
 import type { Db } from './engine.ts';
 import type { Tables } from './tables.ts';
@@ -9,12 +9,6 @@ const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${lette
 export const anyOf = <Value>(values: readonly Value[]) => sql<Value>`any(${values})`;
 
 export const isUuid = (id: string) => /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/.test(id);
-
-/** A query's rows as one JSON array of objects, with the keys as given. */
-export function jsonRows<Row>(fields: { [Key in keyof Row]: Expression<unknown> }): RawBuilder<Row[]> {
-  const pairs = Object.entries<Expression<unknown>>(fields).map(([key, value]) => sql`${sql.lit(key)}, ${value}`);
-  return sql`coalesce(json_agg(json_build_object(${sql.join(pairs)})), '[]')`;
-}
 
 /**
  * Inserts any number of rows in one statement with one parameter. All must have the same keys.

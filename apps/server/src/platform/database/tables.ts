@@ -8,6 +8,7 @@ import type {
   LocalDate,
   Locale,
   NotificationKind,
+  PaidOnShift,
   PayoutStatus,
   ProvisionalReason,
   ShiftChange,
@@ -100,7 +101,7 @@ interface Workplaces {
   periodsThrough: LocalDate;
   /** The last day that an import has covered. */
   tipsThrough: LocalDate | null;
-  managerMailedOn: LocalDate | null;
+  managerMailedOn: LocalDate;
   createdAt: Date;
 }
 
@@ -109,6 +110,8 @@ interface Syncs {
   cursor: string | null;
   leaseId: string | null;
   leasedUntil: Date | null;
+  /** A webhook came while the lease was held. */
+  pullWanted: Generated<boolean>;
   /** When the last complete sync began. */
   syncedAt: Date | null;
   error: string | null;
@@ -121,8 +124,8 @@ interface Periods {
   payday: LocalDate;
   cutoffAt: Date;
   history: boolean;
-  /** Set on settling, so that a process with a slow clock agrees. Until then `cutoffAt` alone binds. */
-  finalizedAt: Date | null;
+  /** The workplace's setting for this period, so that a later change rewrites no earlier payday. */
+  paidOnShift: PaidOnShift;
   settledAt: Date | null;
   announced: Generated<boolean>;
   managerWarned: Generated<boolean>;

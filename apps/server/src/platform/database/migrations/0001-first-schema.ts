@@ -55,7 +55,7 @@ const workplaces = [
     periods_from date not null,
     periods_through date not null,
     tips_through date,
-    manager_mailed_on date,
+    manager_mailed_on date not null,
     created_at timestamptz not null
   )`,
   `create table syncs (
@@ -63,6 +63,7 @@ const workplaces = [
     cursor text,
     lease_id uuid,
     leased_until timestamptz,
+    pull_wanted boolean not null default false,
     synced_at timestamptz,
     error text
   )`,
@@ -73,8 +74,8 @@ const workplaces = [
     payday date not null check (payday > "end"),
     cutoff_at timestamptz not null,
     history boolean not null,
-    finalized_at timestamptz,
-    settled_at timestamptz check (settled_at is null or finalized_at is not null),
+    paid_on_shift text not null,
+    settled_at timestamptz,
     announced boolean not null default false,
     manager_warned boolean not null default false,
     primary key (workplace_id, start)
@@ -175,6 +176,7 @@ const shifts = [
     resolved_at timestamptz
   )`,
   `create index on cash_edits (shift_id)`,
+  `create index on cash_edits (workplace_id)`,
   `create unique index cash_edits_pending on cash_edits (shift_id) where status = 'sent'`,
   `create table questions (
     id uuid primary key default gen_random_uuid(),
@@ -252,6 +254,7 @@ const money = [
   )`,
   `create index on payouts (employment_id, business_date)`,
   `create index on payouts (recipient_id, business_date) where recipient_id is not null`,
+  `create index on payouts (employment_id, serial)`,
   `create index on payouts (check_at) where check_at is not null`,
   `create table statements (
     id uuid primary key,

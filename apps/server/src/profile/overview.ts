@@ -1,0 +1,90 @@
+import { type LocalDate, type Overview, type Shift, addDays, eachDay, earlierOf, sumOf } from '@tiptrack/core';
+
+import { standingOf } from '../money/balance.ts';
+import { nextPaidPeriod, paydayOf } from '../money/payday.ts';
+import type { Services } from '../money/services.ts';
+import { payPeriodsOf } from '../money/take-home.ts';
+import { newestFirst } from '../shifts/detail.ts';
+import { selectOwnShifts, shiftView, shiftsInPeriod } from '../shifts/shifts.ts';
+import { type Employment, ensureCurrentPeriod, workplaceView } from '../workplaces/employments.ts';
+import { noSuchPeriod, periodStartOf } from '../workplaces/period-ids.ts';
+import { todayAt } from '../workplaces/workplaces.ts';
+
+const latestTipsShown = 3;
+
+async function todayOf({ db, clock }: Services, employment: Employment, date: LocalDate): Promise<Overview['today']> {
+  const shifts = await selectOwnShifts(db, employment)
+    .select('tips')
+    .where('periodStart', '>', addDays(date, -31))
+    .where('date', '=', date)
+    .orderBy('externalId', 'desc')
+    .execute();
+  const tips = newestFirst(shifts.flatMap((shift) => shift.tips));
+  return {
+    date,
+    net: sumOf(shifts, (shift) => shift.net),
+    shifts: shifts.map((shift) => shiftView(shift, employment.userId, clock.now())),
+    tipCount: tips.length,
+    latestTips: tips.slice(0, latestTipsShown),
+  };
+}
+
+function totalsOf({ start, end }: Overview['period'], shifts: readonly Shift[]): Pick<Overview, 'days' | 'weeks'> {
+  const days = eachDay(start, end).map((date) => {
+    const worked = shifts.filter((shift) => shift.date === date && shift.status !== 'voided');
+    return {
+      date,
+      net: sumOf(worked, (shift) => shift.net),
+      inProgress: sumOf(worked, (shift) => (shift.inProgress ? shift.net : 0)),
+      shiftCount: worked.length,
+    };
+  });
+  const weeks = days
+    .filter((_, index) => index % 7 === 0)
+    .map(({ date }, week) => ({
+      start: date,
+      end: earlierOf(addDays(date, 6), end),
+      net: sumOf(days.slice(week * 7, week * 7 + 7), (day) => day.net),
+    }));
+  return { days, weeks };
+}
+
+/** All that Home shows of one workplace. */
+export async function overviewOf(
+  services: Services,
+  employment: Employment,
+  periodId: string | undefined,
+): Promise<Overview> {
+  await ensureCurrentPeriod(services, employment);
+  const date = todayAt(services, employment);
+  const from = periodId === undefined ? date : periodStartOf(periodId);
+  const [[period, previous], today, { position, balance }, nextPaid, sync] = await Promise.all([
+    payPeriodsOf(services, employment, { from, count: 2 }),
+    todayOf(services, employment, date),
+    standingOf(services, employment),
+    nextPaidPeriod(services, employment),
+    services.db
+      .selectFrom('syncs')
+      .select('syncedAt')
+      .where('workplaceId', '=', employment.workplaceId)
+      .executeTakeFirst(),
+  ]);
+  if (!period || (periodId !== undefined && period.id !== periodId)) throw noSuchPeriod();
+
+  const [shifts, nextPayday] = await Promise.all([
+    shiftsInPeriod(services, employment, period.start),
+    paydayOf(services, employment, nextPaid, position),
+  ]);
+  return {
+    workplace: workplaceView(employment),
+    today,
+    period,
+    previousPeriodId: previous?.id ?? null,
+    nextPeriodId: period.end < date ? addDays(period.end, 1) : null,
+    ...totalsOf(period, shifts),
+    nextPayday,
+    balance,
+    tipsThrough: employment.live ? null : employment.tipsThrough,
+    syncedAt: sync?.syncedAt?.toISOString() ?? null,
+  };
+}

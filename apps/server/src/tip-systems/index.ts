@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+
+import { SevenShiftsConfig, createSevenShifts } from './7shifts/index.ts';
+import { FeedConfig, createFeed } from './feed.ts';
+import { SquareConfig, createSquare } from './square/index.ts';
+import type { TipSystem, TipSystemContext } from './tip-system.ts';
+
+/** The `tipSystem` of a workplace file. */
+export const TipSystemConfig = v.variant('kind', [FeedConfig, SevenShiftsConfig, SquareConfig]);
+export type TipSystemConfig = v.InferOutput<typeof TipSystemConfig>;
+
+export function createTipSystem(config: TipSystemConfig, context: TipSystemContext): TipSystem {
+  switch (config.kind) {
+    case 'feed':
+      return createFeed(config, context);
+    case '7shifts':
+      return createSevenShifts(config, context);
+    case 'square':
+      return createSquare(config, context);
+  }
+}
+
+/** Equal for two workplaces that would read the same shifts, and so pay them twice. */
+export function sourceOf(config: TipSystemConfig, _settings: TipSystemContext['settings']): string {
+  return config.kind === 'feed' ? `${config.url} ${config.token}` : `${config.url} ${config.locationId}`;
+}
