@@ -11,6 +11,7 @@ type Look = { ink: Color; fill?: Color; border?: Color };
 const looks = {
   primary: { ink: 'onAccent', fill: 'accent' },
   secondary: { ink: 'accent', border: 'accent' },
+  tinted: { ink: 'accent', fill: 'tint' },
   quiet: { ink: 'accent' },
   danger: { ink: 'bad', border: 'bad' },
 } satisfies Record<string, Look>;
@@ -22,13 +23,15 @@ interface ButtonProps {
   icon?: IconGlyph;
   /** As wide as its label, for use within a line or a notice. */
   compact?: boolean;
+  /** Shares the width of the `Inline` around it. */
+  fill?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** Where the label alone is ambiguous to a screen reader. */
   'aria-label'?: string;
 }
 
-export function Button({ label, variant = 'primary', icon, compact, busy, disabled, ...props }: ButtonProps) {
+export function Button({ label, variant = 'primary', icon, compact, fill, busy, disabled, ...props }: ButtonProps) {
   const colors = useColors();
   const look: Look = disabled ? { ink: 'inkSoft', fill: variant === 'quiet' ? undefined : 'tint' } : looks[variant];
   return (
@@ -41,6 +44,7 @@ export function Button({ label, variant = 'primary', icon, compact, busy, disabl
         styles.button,
         compact && styles.compact,
         compact && variant === 'quiet' && styles.flush,
+        fill && styles.fill,
         look.fill && { backgroundColor: colors[look.fill] },
         look.border && { borderWidth: 1.5, borderColor: colors[look.border] },
         pressed && styles.pressed,
@@ -85,6 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   compact: { minHeight: size.target, minWidth: size.target, alignSelf: 'flex-start', maxWidth: '100%' },
+  fill: { flexGrow: 1, alignSelf: 'stretch' },
   flush: { paddingHorizontal: 0 },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1 },

@@ -5,7 +5,7 @@ import { radius, size, space, useColors } from './theme';
 
 interface SegmentsProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; detail?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -17,6 +17,7 @@ export function Segments<Value extends string | number>({ label, options, value,
     <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: colors.tint }]}>
       {options.map((option) => {
         const chosen = option.value === value;
+        const color = chosen ? 'onAccent' : 'ink';
         return (
           <Pressable
             key={option.value}
@@ -29,9 +30,14 @@ export function Segments<Value extends string | number>({ label, options, value,
               chosen && { backgroundColor: colors.accent },
             ]}
           >
-            <Text variant="smallStrong" color={chosen ? 'onAccent' : 'ink'} align="center">
+            <Text variant={option.detail ? 'caption' : 'smallStrong'} color={color} align="center">
               {option.label}
             </Text>
+            {option.detail ? (
+              <Text variant="strong" color={color} align="center" style={styles.detail}>
+                {option.detail}
+              </Text>
+            ) : null}
           </Pressable>
         );
       })}
@@ -41,11 +47,13 @@ export function Segments<Value extends string | number>({ label, options, value,
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+  detail: { fontVariant: ['tabular-nums'] },
   segment: {
     flexGrow: 1,
     minHeight: size.target,
     justifyContent: 'center',
     paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.control,
   },
 });
