@@ -43,6 +43,14 @@ async function become(entry: string, args: string[]): Promise<void> {
   await import(pathToFileURL(path).href);
 }
 
+/** A global install from git would leave only a link to npm's temporary clone, which npm then deletes. */
+function refuseLinkedGitInstall(): void {
+  const { npm_config_global: isGlobal, npm_config_install_links: copiesLinks } = process.env;
+  if (isGlobal && !copiesLinks && checkout.includes('/_cacache/tmp/')) {
+    throw new TaskFailed('To install globally from git, npm needs --install-links. Add it and try again.');
+  }
+}
+
 /** Unlike the signal's default, an exit also ends the programs that are running. */
 function exitOnSignal(signal: NodeJS.Signals): void {
   process.exit(128 + constants.signals[signal]);
@@ -53,6 +61,7 @@ for (const signal of SIGNALS) process.on(signal, exitOnSignal);
 try {
   const task = tasks[name];
   if (!task) throw new TaskFailed(`There is no task "${name}". The tasks are ${Object.keys(tasks).join(', ')}.`);
+  refuseLinkedGitInstall();
   await install();
   await task(args);
 } catch (error) {
