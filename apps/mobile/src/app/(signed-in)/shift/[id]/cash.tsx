@@ -1,0 +1,1 @@
+export { EditCashScreen as default } from '../../../../features/shifts/forms/EditCashScreen';
