@@ -23,7 +23,7 @@ export function Amount({ cents, signed, struck, variant = 'strong', style, ...pr
       variant={variant}
       {...props}
       style={[
-        { fontVariant: ['tabular-nums'], fontSize: Math.min(typeStyles[variant].fontSize, fittingSize) },
+        { flexShrink: 0, fontVariant: ['tabular-nums'], fontSize: Math.min(typeStyles[variant].fontSize, fittingSize) },
         struck && { textDecorationLine: 'line-through' },
         style,
       ]}

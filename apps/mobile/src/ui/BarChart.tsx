@@ -22,7 +22,6 @@ export interface Bar {
 interface BarChartProps {
   bars: readonly Bar[];
   height?: number;
-  /** With a selection, the other bars are paler. */
   selectedKey?: string | null;
   onSelect?: (key: string) => void;
 }
@@ -37,29 +36,31 @@ export function BarChart({ bars, height = 120, selectedKey, onSelect }: BarChart
     <View style={[styles.chart, bars.some((bar) => bar.figure) && styles.roomForFigures]}>
       {bars.map((bar) => {
         const selected = bar.key === selectedKey;
-        const color = selectedKey && !selected ? colors.accentSoft : colors.accent;
         const live = Math.max(0, Math.min(bar.live ?? 0, bar.value));
         return (
-          <Pressable
-            key={bar.key}
-            role={onSelect ? 'button' : 'img'}
-            aria-label={bar.description}
-            tabIndex={onSelect ? 0 : -1}
-            onPress={onSelect && (() => onSelect(bar.key))}
-            style={styles.column}
-          >
+          <View key={bar.key} style={styles.column}>
             <View style={[styles.above, { height: highest * scale + 1, borderColor: colors.outline }]}>
               {bar.figure ? <Caption text={bar.figure} strong /> : null}
               <Growing height={live * scale} color={colors.live} />
-              <Growing height={Math.max(0, bar.value - live) * scale} color={color} />
+              <Growing height={Math.max(0, bar.value - live) * scale} color={colors.accent} />
             </View>
             <View style={{ height: deepest * scale }}>
-              <Growing height={Math.max(0, -bar.value) * scale} color={color} />
+              <Growing height={Math.max(0, -bar.value) * scale} color={colors.accent} />
             </View>
             <View style={[styles.label, selected && { backgroundColor: colors.accent }]}>
               <Caption text={bar.label} inverted={selected} />
             </View>
-          </Pressable>
+            {onSelect ? (
+              <Pressable
+                role="button"
+                aria-label={bar.description}
+                onPress={() => onSelect(bar.key)}
+                style={StyleSheet.absoluteFill}
+              />
+            ) : (
+              <View accessible role="img" aria-label={bar.description} style={StyleSheet.absoluteFill} />
+            )}
+          </View>
         );
       })}
     </View>
@@ -69,7 +70,14 @@ export function BarChart({ bars, height = 120, selectedKey, onSelect }: BarChart
 function Caption({ text, strong, inverted }: { text: string; strong?: boolean; inverted?: boolean }) {
   const color = inverted ? 'onAccent' : strong ? 'ink' : 'inkSoft';
   return (
-    <Text variant="caption" color={color} align="center" maxFontSizeMultiplier={1.15} style={styles.caption}>
+    <Text
+      aria-hidden
+      variant="caption"
+      color={color}
+      align="center"
+      maxFontSizeMultiplier={1.15}
+      style={styles.caption}
+    >
       {text}
     </Text>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { CheckIcon, ChevronRightIcon, type IconGlyph } from './icons';
-import { Stack } from './Stack';
+import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 import { type Color, size, space, useColors } from './theme';
 import { Touchable } from './Touchable';
@@ -14,6 +14,8 @@ interface RowProps {
   icon?: IconGlyph;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** An amount across from the title. With large text it moves below it. */
+  figure?: ReactNode;
   /** Goes below the subtitle. */
   children?: ReactNode;
   color?: Color;
@@ -37,9 +39,12 @@ export function Row(props: RowProps) {
       {icon && <Icon glyph={icon} color={disabled ? 'inkSoft' : (color ?? 'accent')} />}
       {props.leading}
       <Stack grow style={styles.words}>
-        <Text variant="strong" color={disabled ? 'inkSoft' : color}>
-          {title}
-        </Text>
+        <Inline spread wrap align="baseline" style={styles.firstLine}>
+          <Text variant="strong" color={disabled ? 'inkSoft' : color} style={styles.title}>
+            {title}
+          </Text>
+          {props.figure}
+        </Inline>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}
         {props.children}
       </Stack>
@@ -84,6 +89,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderBottomWidth: 1,
   },
-  words: { gap: 2 },
+  firstLine: { rowGap: 0 },
+  title: { flexShrink: 1 },
+  words: { gap: 3 },
   radio: { width: 24, height: 24, borderRadius: 12, borderWidth: 1.5, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,6 +1,13 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  RefreshControl,
+  ScrollView,
+  type ScrollViewInstance,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { haptics } from '../platform/haptics';
 import type { ScreenQuery } from './QueryState';
@@ -13,7 +20,7 @@ interface ScreenProps extends Omit<ScreenFrameProps, 'children'> {
   band?: ReactNode;
   /** Set 24 points apart, within the gutters. */
   children?: ReactNode;
-  scrollRef?: React.Ref<ScrollView>;
+  scrollRef?: Ref<ScrollViewInstance>;
 }
 
 export function Screen({ band, children, scrollRef, ...frame }: ScreenProps) {
@@ -62,7 +69,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
           <>
             <Band>{band}</Band>
             {children ? (
-              <Stack gap="xl" style={[pageColumn, styles.page]}>
+              <Stack gap="xl" style={[pageColumn, styles.aboveRows]}>
                 {children}
               </Stack>
             ) : null}
@@ -76,14 +83,17 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
 
 function Band({ children }: { children: ReactNode }) {
   const colors = useColors();
-  if (!children) return null;
   return (
     <View style={{ backgroundColor: colors.field }}>
-      <OnField>
-        <Stack gap="xs" style={[pageColumn, styles.band]}>
-          {children}
-        </Stack>
-      </OnField>
+      {/* Seen when the page is pulled down past its top. */}
+      <View style={[styles.above, { backgroundColor: colors.field }]} />
+      {children ? (
+        <OnField>
+          <Stack gap="xs" style={[pageColumn, styles.band]}>
+            {children}
+          </Stack>
+        </OnField>
+      ) : null}
     </View>
   );
 }
@@ -102,14 +112,24 @@ function useScrolling(query: ScreenQuery | undefined) {
 
   return {
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: { flexGrow: 1, backgroundColor: colors.ground },
+    // So that a keyboard can scroll a page with no control on it.
+    tabIndex: 0,
     refreshControl: query && (
-      <RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.onField} colors={[colors.field]} />
+      <RefreshControl
+        refreshing={pulled}
+        onRefresh={refresh}
+        tintColor={colors.onField}
+        colors={[colors.field]}
+        style={styles.spinner}
+      />
     ),
   } satisfies ScrollViewProps;
 }
 
 const styles = StyleSheet.create({
-  band: { paddingTop: space.xs, paddingBottom: space.xl },
+  above: { position: 'absolute', bottom: '100%', width: '100%', height: 1000 },
+  spinner: { zIndex: 1 },
+  band: { paddingTop: space.xs, paddingBottom: space.gutter },
+  aboveRows: { paddingTop: space.gutter, paddingBottom: space.sm },
   page: { paddingTop: space.xl },
 });

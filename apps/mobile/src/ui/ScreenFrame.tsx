@@ -31,12 +31,14 @@ export interface ScreenFrameProps {
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
 /** A screen's content keeps to a phone's proportions on a tablet. */
-export const pageColumn = {
-  width: '100%',
-  maxWidth: size.page,
-  alignSelf: 'center',
-  paddingHorizontal: space.gutter,
-} as const;
+export const { pageColumn } = StyleSheet.create({
+  pageColumn: {
+    width: '100%',
+    maxWidth: size.page,
+    alignSelf: 'center',
+    paddingHorizontal: space.gutter,
+  },
+});
 
 /** The room that the home bar needs, unless the tab bar has left it already. */
 export function useBottomInset() {
@@ -77,11 +79,7 @@ export function ScreenFrame({ title, back, action, footer, query, children }: Sc
         )}
       </View>
       {query && <StaleBanner query={query} />}
-      <View style={styles.fill}>
-        {/* Seen when the page is pulled down past its top. */}
-        <View style={[styles.behind, { backgroundColor: colors.field }]} />
-        {children}
-      </View>
+      <View style={styles.fill}>{children}</View>
       {footer ? (
         <View style={[styles.footer, { borderColor: colors.rule, paddingBottom: bottom + space.md }]}>
           <Stack gap="sm" style={pageColumn}>
@@ -97,6 +95,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { minHeight: size.row, paddingVertical: space.sm, paddingRight: space.sm },
   barWithBack: { paddingLeft: space.xs },
-  behind: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
   footer: { borderTopWidth: 1, paddingTop: space.md },
 });

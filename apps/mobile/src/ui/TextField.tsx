@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useId, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
 
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -15,7 +15,7 @@ export interface TextFieldProps extends TextInputProps {
   /** Takes the place of the hint. */
   error?: string | null;
   prefix?: ReactNode;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInputInstance>;
 }
 
 /** With `secureTextEntry` it has a button that shows the text. */

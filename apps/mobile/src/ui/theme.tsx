@@ -14,7 +14,6 @@ const light = {
   onField: '#FFFFFF',
   onFieldSoft: '#CBD6FF',
   accent: '#1238C4',
-  accentSoft: '#B4C2F2',
   onAccent: '#FFFFFF',
   live: '#FFC933',
   onLive: '#0C1533',
@@ -43,7 +42,6 @@ const dark: Colors = {
   fieldRule: '#4358BD',
   onFieldSoft: '#BAC6F7',
   accent: '#93ABFF',
-  accentSoft: '#36447C',
   onAccent: '#0A0F1F',
   good: '#5FD9A0',
   goodGround: '#0E2A23',
@@ -63,7 +61,6 @@ const onField = (page: Colors): Colors => ({
   ink: page.onField,
   inkSoft: page.onFieldSoft,
   accent: page.onField,
-  accentSoft: page.fieldRule,
   onAccent: page.field,
 });
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ScrollView } from 'react-native';
+import type { ScrollViewInstance } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import { IconButton } from '../../ui/Button';
@@ -19,7 +19,7 @@ export function HomeScreen() {
   const t = useHomeStrings();
   const workplace = useWorkplace();
   const { home } = useSelectedPeriod();
-  const scrollRef = useAnimatedRef<ScrollView>();
+  const scrollRef = useAnimatedRef<ScrollViewInstance>();
 
   return (
     <Screen

@@ -1,6 +1,6 @@
 import type { Overview, Widget } from '@tiptrack/core';
 import type { ComponentType } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ScrollViewInstance } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
@@ -23,7 +23,13 @@ const components: Record<Widget, ComponentType<WidgetProps>> = {
   available: AvailableWidget,
 };
 
-export function WidgetList({ overview, scrollRef }: { overview: Overview; scrollRef: AnimatedRef<ScrollView> }) {
+export function WidgetList({
+  overview,
+  scrollRef,
+}: {
+  overview: Overview;
+  scrollRef: AnimatedRef<ScrollViewInstance>;
+}) {
   const [order, setOrder] = useWidgetOrder();
 
   function move(widget: Widget, place: number) {
@@ -36,7 +42,7 @@ export function WidgetList({ overview, scrollRef }: { overview: Overview; scroll
     <Sortable.Grid
       customHandle
       data={order}
-      rowGap={space.lg}
+      rowGap={space.sm}
       scrollableRef={scrollRef}
       overDrag="vertical"
       reorderTriggerOrigin="touch"

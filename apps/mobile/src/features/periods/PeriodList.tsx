@@ -25,7 +25,7 @@ export function PeriodList({ selectedId, onChoose }: { selectedId: string; onCho
                   key={period.id}
                   title={format.range(period.start, period.end)}
                   subtitle={period.isCurrent ? t('current') : t('payday', { day: format.day(period.payday) })}
-                  trailing={<Amount cents={period.takeHome} variant="body" />}
+                  figure={<Amount cents={period.takeHome} variant="body" />}
                   selected={period.id === selectedId}
                   onPress={() => onChoose(period.id)}
                 />

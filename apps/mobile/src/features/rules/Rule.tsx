@@ -58,8 +58,8 @@ function Roles({ title, roles, ownRole, shareOf }: RolesProps) {
             <Text
               key={role}
               variant="smallStrong"
-              color={isOwn ? 'onAccent' : 'ink'}
-              style={[styles.role, { backgroundColor: isOwn ? colors.accent : colors.tint }]}
+              color={isOwn ? 'accent' : 'ink'}
+              style={[styles.role, { backgroundColor: colors.tint }]}
             >
               {[isOwn ? t('you', { role }) : role, shareOf?.(role)].filter(Boolean).join(' · ')}
             </Text>

@@ -15,19 +15,9 @@ export function ShiftRow({ shift }: { shift: Shift }) {
   const format = useFormat();
   const hours = t('hours', { hours: shift.hours });
   const gross = t('list.gross', { amount: formatMoney(shift.gross) });
-  const spoken = [
-    format.weekdayAndDay(shift.date),
-    shift.role,
-    hours,
-    gross,
-    `${formatMoney(shift.net)} ${t('list.net')}`,
-    t(`status.${shift.status}`),
-    shift.provisional && t(`provisional.${shift.provisional}.title`),
-  ];
 
   return (
     <Row
-      aria-label={spoken.filter(Boolean).join(', ')}
       title={shift.role || t('shift')}
       subtitle={`${hours} · ${gross}`}
       chevron={false}
@@ -42,13 +32,10 @@ export function ShiftRow({ shift }: { shift: Shift }) {
           </Text>
         </Stack>
       }
-      trailing={
-        <Stack style={styles.net}>
-          <Amount cents={shift.net} maxFontSizeMultiplier={1.4} />
-          <Text variant="small" maxFontSizeMultiplier={1.4}>
-            {t('list.net')}
-          </Text>
-        </Stack>
+      figure={
+        <Text variant="small">
+          <Amount cents={shift.net} /> {t('list.net')}
+        </Text>
       }
     >
       <ShiftTags shift={shift} />
@@ -58,5 +45,4 @@ export function ShiftRow({ shift }: { shift: Shift }) {
 
 const styles = StyleSheet.create({
   date: { minWidth: 40, alignSelf: 'flex-start' },
-  net: { alignItems: 'flex-end', alignSelf: 'flex-start', gap: 2 },
 });

@@ -68,6 +68,7 @@ function PeriodTotal({ overview: { period }, shifts }: { overview: Overview; shi
   const facts = [
     t('list.takeHome'),
     count && t('list.count', { count }),
+    period.status !== 'open' && t('status.finalized'),
     period.inProgress !== 0 && t('list.inProgress', { amount: formatMoney(period.inProgress, { signed: true }) }),
     period.teammateIn > 0 && t('list.received', { amount: formatMoney(period.teammateIn) }),
     period.teammateOut > 0 && t('list.sent', { amount: formatMoney(period.teammateOut) }),

@@ -6,7 +6,6 @@ export const en = {
   finalized: 'This pay period has gone to payroll, so its cash tips can’t be edited any more.',
   status: {
     open: 'In progress',
-    closed: 'Closed',
     pendingRecalc: 'Pending recalculation',
     finalized: 'Finalized',
     voided: 'Voided',

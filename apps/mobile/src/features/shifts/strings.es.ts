@@ -8,7 +8,6 @@ export const es: typeof en = {
   finalized: 'Este período ya pasó a nómina, así que el efectivo ya no se puede editar.',
   status: {
     open: 'En curso',
-    closed: 'Cerrado',
     pendingRecalc: 'Recálculo pendiente',
     finalized: 'Finalizado',
     voided: 'Anulado',
@@ -134,8 +133,8 @@ export const es: typeof en = {
     },
   },
   question: {
-    title: 'Esto parece mal',
-    label: '¿Qué parece estar mal?',
+    title: 'Algo no cuadra',
+    label: '¿Qué no cuadra?',
     hint: 'Tu gerente lo recibe por correo, con las cifras del turno.',
     empty: 'Escribe unas palabras para que tu gerente sepa qué revisar.',
     send: 'Enviar al gerente',

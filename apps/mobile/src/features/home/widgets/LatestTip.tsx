@@ -32,7 +32,7 @@ export function LatestTip({ tip }: { tip: SingleTip | undefined }) {
   if (!tip) return null;
   return (
     <Inline accessible spread wrap style={[styles.strip, { backgroundColor: newId ? colors.live : colors.tint }]}>
-      <Text variant="smallStrong" color={newId ? 'onLive' : 'inkSoft'}>
+      <Text variant="smallStrong" color={newId ? 'onLive' : 'inkSoft'} style={styles.words}>
         {newId ? news : t('today.lastTip')} · {format.time(tip.at)}
       </Text>
       <Amount signed cents={tip.amount} color={newId ? 'onLive' : 'ink'} />
@@ -41,5 +41,6 @@ export function LatestTip({ tip }: { tip: SingleTip | undefined }) {
 }
 
 const styles = StyleSheet.create({
+  words: { flexShrink: 1 },
   strip: { marginTop: space.lg, paddingHorizontal: space.md, paddingVertical: 10, borderRadius: radius.control },
 });

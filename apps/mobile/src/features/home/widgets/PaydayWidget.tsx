@@ -26,12 +26,9 @@ export function PaydayWidget({ overview: { nextPayday, today }, handle }: Widget
           </View>
         </Inline>
         <Text variant="small">
-          {statement
-            ? t(status === 'settled' ? 'payday.settled' : 'payday.soFar', {
-                amount: formatMoney(statement.paycheck),
-                dates,
-              })
-            : t('payday.covers', { dates })}
+          {statement &&
+            `${t(status === 'settled' ? 'payday.settled' : 'payday.soFar', { amount: formatMoney(statement.paycheck) })}\n`}
+          {t('payday.covers', { dates })}
         </Text>
       </WidgetLink>
     </WidgetFrame>
