@@ -1,4 +1,4 @@
-import type { Cents } from '@tiptrack/core';
+import { type Cents, cents as toCents } from '@tiptrack/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,21 +35,16 @@ export function Bill({ children, total }: { children: ReactNode; total: Sum }) {
 
 interface BillLineProps extends Sum {
   signed?: boolean;
-  /** A subtotal: a thin rule above, and a stronger label. */
-  subtotal?: boolean;
   onPress?: () => void;
   /** Goes below the detail. */
   children?: ReactNode;
 }
 
-export function BillLine({ label, cents, detail, signed, subtotal, onPress, children }: BillLineProps) {
-  const colors = useColors();
+export function BillLine({ label, cents, detail, signed, onPress, children }: BillLineProps) {
   const content = (
-    <Stack accessible={!onPress} style={[styles.line, subtotal && { borderTopWidth: 1, borderColor: colors.rule }]}>
+    <Stack accessible={!onPress} style={styles.line}>
       <Inline spread align="baseline" gap="lg">
-        <Text variant={subtotal ? 'strong' : 'body'} style={styles.label}>
-          {label}
-        </Text>
+        <Text style={styles.label}>{label}</Text>
         <Amount cents={cents} signed={signed} />
       </Inline>
       {detail ? <Text variant="small">{detail}</Text> : null}
@@ -62,6 +57,12 @@ export function BillLine({ label, cents, detail, signed, subtotal, onPress, chil
       {content}
     </Touchable>
   );
+}
+
+/** A line that is added, or with `minus` taken away. At zero it is left out, unless it opens the sum `always`. */
+export function BillTerm({ minus, always, cents, ...line }: Sum & { minus?: boolean; always?: boolean }) {
+  if (cents === 0 && !always) return null;
+  return <BillLine {...line} cents={minus ? toCents(-cents) : cents} signed={!always} />;
 }
 
 const styles = StyleSheet.create({

@@ -31,3 +31,5 @@ export { default as WalletIcon } from 'lucide-react-native/icons/wallet';
 export { default as WifiOffIcon } from 'lucide-react-native/icons/wifi-off';
 export { default as XIcon } from 'lucide-react-native/icons/x';
 export { default as ZapIcon } from 'lucide-react-native/icons/zap';
+export { default as HandCoinsIcon } from 'lucide-react-native/icons/hand-coins';
+export { default as UsersIcon } from 'lucide-react-native/icons/users';

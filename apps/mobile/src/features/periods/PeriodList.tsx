@@ -8,7 +8,7 @@ import { Row } from '../../ui/Row';
 import { usePeriods } from './queries';
 import { usePeriodStrings } from './strings';
 
-export function PeriodList({ selectedId, onChoose }: { selectedId: string; onChoose: (id?: string) => void }) {
+export function PeriodList({ selectedId, onChoose }: { selectedId?: string; onChoose: (id?: string) => void }) {
   const t = usePeriodStrings();
   const format = useFormat();
   const periods = usePeriods();

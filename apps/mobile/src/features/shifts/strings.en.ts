@@ -2,7 +2,6 @@ export const en = {
   shift: 'Shift',
   hours: '{{hours}} h',
   noReason: 'No reason was given.',
-  offline: 'You’re offline. This can be sent once you’re connected again.',
   finalized: 'This pay period has gone to payroll, so its cash tips can’t be edited any more.',
   status: {
     open: 'In progress',

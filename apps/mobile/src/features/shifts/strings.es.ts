@@ -4,7 +4,6 @@ export const es: typeof en = {
   shift: 'Turno',
   hours: '{{hours}} h',
   noReason: 'No se indicó el motivo.',
-  offline: 'No tienes conexión. Podrás enviarlo cuando vuelva.',
   finalized: 'Este período ya pasó a nómina, así que el efectivo ya no se puede editar.',
   status: {
     open: 'En curso',

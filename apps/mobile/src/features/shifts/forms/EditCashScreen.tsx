@@ -51,7 +51,7 @@ function CashForm({ shift }: { shift: ShiftDetail }) {
     <ShiftForm
       title={t('cash.title')}
       shift={shift}
-      mutation={edit}
+      change={edit}
       dirty={typed !== initial}
       submit={{ label: t(`cash.submit.${goesTo ?? 'tipSystem'}`), onPress: submit, disabled: blocked }}
     >

@@ -37,7 +37,7 @@ function QuestionForm({ shift }: { shift: ShiftDetail }) {
     <ShiftForm
       title={t('question.title')}
       shift={shift}
-      mutation={ask}
+      change={ask}
       dirty={message.trim() !== ''}
       submit={{ label: t('question.send'), onPress: submit }}
     >

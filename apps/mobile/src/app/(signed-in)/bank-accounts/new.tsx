@@ -1,0 +1,1 @@
+export { NewBankAccountScreen as default } from '../../../features/destinations/NewBankAccountScreen';

@@ -1,0 +1,1 @@
+export { EarlyAccessScreen as default } from '../../features/payouts/forms/EarlyAccessScreen';
