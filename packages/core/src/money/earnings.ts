@@ -1,4 +1,4 @@
-import { type Cents, ZERO, cents, sumOf } from './cents.ts';
+import { type Cents, cents, sumOf, ZERO } from './cents.ts';
 import { type Line, sumOfKinds } from './lines.ts';
 
 export const paidOnShiftModes = ['nothing', 'cash', 'cashAndTipOuts', 'everything'] as const;
@@ -22,16 +22,21 @@ export interface ShiftFigures {
   owed: Cents;
 }
 
-export function shiftFigures(shift: ShiftAmounts, paidOnShift: PaidOnShift): ShiftFigures {
-  const gross = cents(shift.cardTips + shift.cashTips);
-  const net = cents(gross + sumOf(shift.lines, (line) => line.amount));
-  const drawerByDefault = {
+/** What the record says was paid from the drawer, or else what the workplace usually pays. */
+function fromDrawer(shift: ShiftAmounts, paidOnShift: PaidOnShift): number {
+  const usual = {
     nothing: 0,
     cash: 0,
     cashAndTipOuts: sumOfKinds(shift.lines, 'poolOut', 'poolIn', 'shareOut', 'shareIn'),
-    everything: net - shift.cashTips,
+    everything: shift.cardTips + sumOf(shift.lines, (line) => line.amount),
   }[paidOnShift];
-  const advanceable = cents(net - shift.cashTips - (shift.paidFromDrawer ?? drawerByDefault));
+  return shift.paidFromDrawer ?? usual;
+}
+
+export function shiftFigures(shift: ShiftAmounts, paidOnShift: PaidOnShift): ShiftFigures {
+  const gross = cents(shift.cardTips + shift.cashTips);
+  const net = cents(gross + sumOf(shift.lines, (line) => line.amount));
+  const advanceable = cents(net - shift.cashTips - fromDrawer(shift, paidOnShift));
   return {
     gross,
     net,
@@ -55,7 +60,7 @@ export function withheldReceipts(
 
   const receipts = sumOfKinds(after.lines, 'poolIn', 'shareIn');
   const rise = receipts - sumOfKinds(before?.lines ?? [], 'poolIn', 'shareIn');
-  const risePaidInCash = Math.max(0, (after.paidFromDrawer ?? 0) - (before?.paidFromDrawer ?? 0));
+  const risePaidInCash = Math.max(0, fromDrawer(after, paidOnShift) - (before ? fromDrawer(before, paidOnShift) : 0));
   const risePaidByPayroll = rise > 0 ? Math.max(0, rise - risePaidInCash) : rise;
   return cents(Math.max(0, Math.min(receipts, (before?.withheld ?? 0) + risePaidByPayroll)));
 }
