@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Icon } from './Icon';
 import { CheckIcon, ChevronRightIcon, type IconGlyph } from './icons';
@@ -31,6 +31,7 @@ interface RowProps {
 export function Row(props: RowProps) {
   const { title, subtitle, icon, color, onPress, selected, disabled } = props;
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const isChoice = selected !== undefined;
   const { chevron = Boolean(onPress) && !isChoice && !disabled } = props;
 
@@ -40,7 +41,11 @@ export function Row(props: RowProps) {
       {props.leading}
       <Stack grow style={styles.words}>
         <Inline spread wrap align="baseline" style={styles.firstLine}>
-          <Text variant="strong" color={disabled ? 'inkSoft' : color} style={styles.title}>
+          <Text
+            variant="strong"
+            color={disabled ? 'inkSoft' : color}
+            style={{ flex: 1, minWidth: Math.min(180, 100 * fontScale) }}
+          >
             {title}
           </Text>
           {props.figure}
@@ -90,7 +95,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   firstLine: { rowGap: 0 },
-  title: { flexShrink: 1 },
   words: { gap: 3 },
   radio: { width: 24, height: 24, borderRadius: 12, borderWidth: 1.5, alignItems: 'center', justifyContent: 'center' },
 });

@@ -19,7 +19,7 @@ const digits = { inputMode: 'numeric', autoComplete: 'off', maxLength: 40 } as c
 
 function check(typed: typeof blank, accountType: string) {
   const { output, success, issues = [] } = v.safeParse(BankAccountRequest, { ...typed, accountType });
-  const wrong = issues.map(v.getDotPath);
+  const wrong = issues.map((issue) => v.getDotPath(issue));
   const [first, second] = [typed.accountNumber, typed.repeated].map(
     (number) => v.safeParse(AccountNumber, number).output,
   );

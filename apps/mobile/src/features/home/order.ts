@@ -31,7 +31,7 @@ export function useWidgetOrder() {
   const send = useEffectEvent((order: string[]) =>
     save.mutate(order, {
       onSuccess() {
-        setOwn({ order, sentAt: Date.now() });
+        void setOwn({ order, sentAt: Date.now() });
         void client.invalidateQueries({ queryKey: [workplace, 'home'] });
       },
     }),
@@ -44,5 +44,5 @@ export function useWidgetOrder() {
 
   const isOwnNewer = own && (own.sentAt === null || own.sentAt >= dataUpdatedAt);
   const order = completeOrder((isOwnNewer ? own : data?.layout)?.order ?? []);
-  return [order, (changed: Widget[]) => setOwn({ order: changed, sentAt: null })] as const;
+  return [order, (changed: Widget[]) => void setOwn({ order: changed, sentAt: null })] as const;
 }

@@ -42,7 +42,7 @@ function UnansweredPayout() {
     );
 
   function view(id: string) {
-    void setAttempt(null);
+    void setAttempt(undefined);
     router.push(`/payout/${id}`);
   }
 

@@ -72,7 +72,7 @@ export const useMoneyStrings = defineStrings('money', {
       floor: 'A cubrir con próximas propinas',
       floorDetail: 'Tu saldo nunca baja de cero',
       until:
-        'Las propinas hasta el {{end}} se pueden cobrar hasta el {{time}}. El resto llega en tu cheque el {{payday}}.',
+        'Las propinas hasta el {{end}} se pueden cobrar hasta el corte ({{time}}). El resto llega en tu cheque el {{payday}}.',
       daily: 'El límite diario es de {{limit}}, y hoy te quedan {{left}}.',
     },
   },

@@ -46,7 +46,7 @@ export const usePaydayStrings = defineStrings('payday', {
     provisional_one: 'Falta contar {{count}} turno, porque sus cifras no son definitivas.',
     provisional_other: 'Faltan por contar {{count}} turnos, porque sus cifras no son definitivas.',
     status: {
-      open: 'Los turnos, correcciones y pagos nuevos cambian esto hasta el corte de nómina: {{time}}.',
+      open: 'Los turnos, correcciones y pagos nuevos cambian esto hasta el corte de nómina ({{time}}).',
       finalized: 'Ya pasó el corte. Las últimas correcciones de tu trabajo aún pueden cambiar esto.',
       settled: 'Ya pasó a nómina y no cambiará. Una corrección posterior irá en tu próximo cheque.',
       history: 'Este período es de antes de que tu trabajo usara Tiptrack, así que no tiene resumen.',

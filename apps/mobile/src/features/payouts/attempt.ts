@@ -6,13 +6,13 @@ import * as v from 'valibot';
 
 import { ApiError, api } from '../../platform/api';
 import { haptics } from '../../platform/haptics';
-import { randomId } from '../../platform/ids';
+import { newId } from '../../platform/ids';
 import { useUserValue } from '../../platform/storage';
 import { useWorkplaceId } from '../../platform/workplace';
 import { useConfirmIdentity } from '../lock/useConfirmIdentity';
 import { payoutKey } from './queries';
 
-const Attempt = v.nullable(v.object({ key: v.string(), amount: Cents }));
+const Attempt = v.object({ key: v.string(), amount: Cents });
 
 /** The server has read the request and made nothing. After any other failure, the payout may exist. */
 const isRefusal = (error: unknown) => error instanceof ApiError && error.status === 422;
@@ -47,14 +47,14 @@ export function useMakePayout() {
 
   const send = useMutation({
     async mutationFn(request: PayoutRequest) {
-      const key = attempt?.key ?? randomId();
+      const key = attempt?.key ?? newId();
       await setAttempt({ key, amount: request.amount });
       return api.post('/payouts', Payout, request, { params: { workplace }, headers: { 'Idempotency-Key': key } });
     },
     async onError(error) {
       haptics.error();
       void client.invalidateQueries({ queryKey: [workplace] });
-      if (isRefusal(error)) await setAttempt(null);
+      if (isRefusal(error)) await setAttempt(undefined);
       setSending(false);
       busy.current = false;
     },
@@ -66,7 +66,7 @@ export function useMakePayout() {
     client.setQueryData(payoutKey(workplace, id), made);
     void client.invalidateQueries({ queryKey: [workplace] });
     router.replace({ pathname: '/payout/[id]', params: { id, ...(!send.data && { earlier: '1' }) } });
-    void setAttempt(null);
+    void setAttempt(undefined);
   });
   const madeId = made?.id;
   useEffect(() => {

@@ -133,7 +133,7 @@ export const usePayoutStrings = defineStrings('payouts', {
       note: 'Nota (opcional)',
       noteHint: 'La pueden leer tu compañero y tus gerentes.',
       explained: 'Pasa de tus ganancias a las de {{name}}, y no se puede deshacer.',
-      held: 'Para proteger tus propinas tras un cambio en tu cuenta, podrás enviar desde el {{time}}.',
+      held: 'Podrás enviar desde el {{time}}, para proteger tus propinas tras un cambio en tu cuenta.',
     },
     detail: {
       title: 'Pago',
