@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { mkdirSync } from 'node:fs';
 
 import { requireSignIn } from './accounts/authentication.ts';
+import { mailCode } from './accounts/codes.ts';
 import { addAccountRoutes } from './accounts/routes.ts';
 import { forgetExpired } from './accounts/upkeep.ts';
 import { announceNews } from './money/news.ts';
@@ -10,7 +11,8 @@ import { addPayoutRoutes } from './money/payouts/routes.ts';
 import { mailManagers } from './money/payroll/manager-reminders.ts';
 import { addBalanceRoutes, addDestinationRoutes } from './money/routes.ts';
 import { type Services, checkProcessor } from './money/services.ts';
-import { sendPush } from './notifications/push.ts';
+import { forgetOldNews } from './notifications/notify.ts';
+import { checkPushReceipt, sendPush } from './notifications/push.ts';
 import { addNotificationRoutes } from './notifications/routes.ts';
 import { type Clock, systemClock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';
@@ -75,6 +77,8 @@ async function buildApi(services: Services): Promise<Api> {
 function jobHandlers(services: Services, engine: Engine): JobHandlers {
   return {
     'send-mail': (job) => deliverMail(services, job),
+    'mail-code': (job) => mailCode(services, job),
+    'check-push-receipt': (job) => checkPushReceipt(services, job),
     'send-push': (job) => sendPush(services, job),
     sync: (job) => syncJob(services, job),
     'pull-shifts': (job) => pullShiftsJob(services, job),
@@ -88,7 +92,7 @@ function jobHandlers(services: Services, engine: Engine): JobHandlers {
     'announce-news': () => forEachWorkplace(services, ({ id }) => announceNews(services, id)),
     'mail-managers': () => mailManagers(services),
     'remind-of-tax-reports': () => Promise.resolve(),
-    'forget-expired': () => forgetExpired(services),
+    'forget-expired': () => Promise.all([forgetExpired(services), forgetOldNews(services)]),
     'maintain-database': () => engine.maintain(),
   };
 }

@@ -31,8 +31,9 @@ const add = defineCommand({
   async run(context, input) {
     const file = await readWorkplaceFile(input);
     const id = await addWorkplace(context, file);
-    const webhook =
-      file.tipSystem.kind === 'csv' ? null : `${context.config.publicUrl ?? ''}/webhooks/${file.tipSystem.kind}/${id}`;
+    const webhook = !('webhookSecret' in file.tipSystem)
+      ? null
+      : `${context.config.publicUrl ?? ''}/webhooks/${file.tipSystem.kind}/${id}`;
     return { ...(await syncAndReport(context, id, file.settings.name)), webhook };
   },
   print: (added) =>

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import rateLimit from '@fastify/rate-limit';
-import { type FastifyBaseLogger, fastify } from 'fastify';
+import { type FastifyBaseLogger, LogController, fastify } from 'fastify';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 
@@ -58,7 +58,7 @@ async function limitWrites(api: Api): Promise<void> {
 export async function createApi({ config, log, db }: Context): Promise<Api> {
   const api: Api = fastify({
     loggerInstance: log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: maxBodyBytes,
     requestTimeout: 30_000,

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@tiptrack/core';
+import type { LocalDate, Locale } from '@tiptrack/core';
 
 import type { Context } from '../context.ts';
 import type { Db } from '../database/engine.ts';
@@ -8,7 +8,9 @@ type Nothing = Record<string, never>;
 /** Every job and its data. Jobs are also how a lower floor reaches a higher one. A handler may run twice. */
 export interface JobData {
   'send-mail': { sealed: string };
+  'mail-code': { purpose: 'register' | 'reset'; email: string; displayName?: string; locale?: Locale };
   'send-push': { notificationId: string };
+  'check-push-receipt': { receiptId: string; sessionId: string };
   sync: { workplaceId: string };
   'pull-shifts': { workplaceId: string };
   'send-cash-edit': { editId: string };
@@ -43,6 +45,8 @@ const forThreeDays = 80;
 
 export const queues: Record<JobName, Queue> = {
   'send-mail': { concurrency: 8, urgent: true, retries: forThreeDays },
+  'mail-code': { concurrency: 8, urgent: true, retries: 4 },
+  'check-push-receipt': { concurrency: 8, retries: 4 },
   'send-push': { concurrency: 8, urgent: true, retries: 6 },
   sync: { concurrency: 32, urgent: true, collapses: true, retries: 4 },
   'pull-shifts': { concurrency: 64, urgent: true, collapses: true, retries: 4 },
