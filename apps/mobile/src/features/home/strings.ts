@@ -64,7 +64,7 @@ export const useHomeStrings = defineStrings('home', {
     },
     widget: {
       today: 'Hoy',
-      takeHome: 'Ganado en el período',
+      takeHome: 'Ganado en el periodo',
       chart: 'Ganancias por día',
       payday: 'Próximo día de pago',
       available: 'Disponible para adelanto',
@@ -100,7 +100,7 @@ export const useHomeStrings = defineStrings('home', {
       in_other: 'En {{count}} días',
       settled: '{{amount}} de propinas en tu cheque',
       soFar: '{{amount}} de propinas en tu cheque hasta ahora',
-      covers: 'Período: {{dates}}',
+      covers: 'Periodo: {{dates}}',
     },
     available: {
       take: 'Cobrar antes',

@@ -4,7 +4,7 @@ export const es: typeof en = {
   shift: 'Turno',
   hours: '{{hours}} h',
   noReason: 'No se indicó el motivo.',
-  finalized: 'Este período ya pasó a nómina, así que el efectivo ya no se puede editar.',
+  finalized: 'Este periodo ya pasó a nómina, así que el efectivo ya no se puede editar.',
   status: {
     open: 'En curso',
     pendingRecalc: 'Recálculo pendiente',

@@ -6,14 +6,14 @@ import { ChevronDownIcon } from '../../ui/icons';
 import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useHome, useWorkplace } from '../launch/queries';
+import { useUser, useWorkplace } from '../launch/queries';
 import { useWorkplaceStrings } from './strings';
 
 /** The workplace's name. For someone with several jobs it opens the switcher. */
 export function WorkplaceTitle() {
   const t = useWorkplaceStrings();
   const { name } = useWorkplace();
-  const count = useHome().data?.user.workplaces.length ?? 1;
+  const count = useUser().workplaces.length;
   const heading = (
     <Text variant="title" role="heading" aria-level={1} numberOfLines={2} style={styles.name}>
       {name}

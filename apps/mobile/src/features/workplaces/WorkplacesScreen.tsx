@@ -8,12 +8,13 @@ import { Screen } from '../../ui/Screen';
 import { goBack } from '../../ui/ScreenFrame';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { useHome, useWorkplace } from '../launch/queries';
+import { useHome, useUser, useWorkplace } from '../launch/queries';
 import { useWorkplaceStrings } from './strings';
 
 export function WorkplacesScreen() {
   const t = useWorkplaceStrings();
   const home = useHome();
+  const user = useUser();
   const current = useWorkplace();
 
   function choose(id: string) {
@@ -25,7 +26,7 @@ export function WorkplacesScreen() {
   return (
     <Screen back title={t('title')} band={<Text color="inkSoft">{t('intro')}</Text>} query={home}>
       <View role="radiogroup" aria-label={t('title')}>
-        {home.data?.user.workplaces.map(({ id, name, role, active }) => (
+        {user.workplaces.map(({ id, name, role, active }) => (
           <Row
             key={id}
             icon={StoreIcon}
@@ -38,7 +39,7 @@ export function WorkplacesScreen() {
           </Row>
         ))}
       </View>
-      <Text variant="small">{t('missing', { email: home.data?.user.email })}</Text>
+      <Text variant="small">{t('missing', { email: user.email })}</Text>
     </Screen>
   );
 }
