@@ -44,7 +44,8 @@ export default {
   web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
-    'expo-router',
+    // One bundle, so that a screen that was never opened still opens offline.
+    ['expo-router', { asyncRoutes: false }],
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { configureAndroidBackup: false }],

@@ -34,7 +34,7 @@ export function defineStrings<English extends Words>(
   i18n.addResourceBundle('en', namespace, words.en);
   i18n.addResourceBundle('es', namespace, words.es);
   return function useStrings(): (key: KeyOf<English>, values?: Record<string, unknown>) => string {
-    return useTranslation(namespace).t as (key: string, values?: Record<string, unknown>) => string;
+    return useTranslation(namespace).t as unknown as (key: string, values?: Record<string, unknown>) => string;
   };
 }
 

@@ -58,7 +58,12 @@ export async function openCache(): Promise<() => void> {
   };
 }
 
-export const refetchTopics = (topics: readonly Topic[]) =>
-  queryClient.invalidateQueries({
-    predicate: ({ meta }) => meta?.topics.some((topic) => topics.includes(topic)) ?? false,
-  });
+/**
+ * Queries whose first load failed are left to their Retry button while polling, so that a skeleton never comes back
+ * by itself.
+ */
+export function refetchTopics(topics: readonly Topic[], { polling = false } = {}) {
+  const predicate = ({ meta, state }: Query) =>
+    !(polling && state.data === undefined) && topics.some((topic) => meta?.topics.includes(topic));
+  return queryClient.invalidateQueries({ predicate }, { cancelRefetch: !polling });
+}

@@ -6,4 +6,4 @@ const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localho
 
 /** The web build comes from the API's own origin. */
 export const serverAddress =
-  Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_API_URL ?? `http://${developmentHost}:3000`).replace(/\/$/, '');
+  Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_API_URL ?? `http://${developmentHost}:4400`).replace(/\/$/, '');

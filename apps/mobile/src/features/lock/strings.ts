@@ -1,0 +1,50 @@
+import { defineStrings } from '../../platform/i18n';
+
+export const useLockStrings = defineStrings('lock', {
+  en: {
+    locked: 'Tiptrack is locked',
+    prompt: 'Unlock Tiptrack',
+    unlock: 'Unlock',
+    usePasscode: 'Use passcode',
+    signOut: 'Sign out',
+    cancel: 'Cancel',
+    failed: 'Not recognized. Try again.',
+    tooManyFailures: 'Too many tries. Use your phone’s passcode, or sign out.',
+    password: 'Password',
+    passwordMissing: 'Enter your password.',
+    confirm: { title: 'Confirm it’s you', message: 'Enter your Tiptrack password to go on.', button: 'Continue' },
+    setup: {
+      title: 'Keep your tips private',
+      message: 'Tiptrack can lock whenever you’ve been away for 5 minutes.',
+      biometrics: 'Lock with face or fingerprint',
+      passcode: 'Lock with my passcode',
+      password: 'Lock with my password',
+      skip: 'Not now',
+    },
+  },
+  es: {
+    locked: 'Tiptrack está bloqueado',
+    prompt: 'Desbloquear Tiptrack',
+    unlock: 'Desbloquear',
+    usePasscode: 'Usar el código',
+    signOut: 'Cerrar sesión',
+    cancel: 'Cancelar',
+    failed: 'No se reconoció. Inténtalo de nuevo.',
+    tooManyFailures: 'Demasiados intentos. Usa el código de tu teléfono o cierra sesión.',
+    password: 'Contraseña',
+    passwordMissing: 'Escribe tu contraseña.',
+    confirm: {
+      title: 'Confirma que eres tú',
+      message: 'Escribe tu contraseña de Tiptrack para continuar.',
+      button: 'Continuar',
+    },
+    setup: {
+      title: 'Tus propinas, solo para ti',
+      message: 'Tiptrack puede bloquearse cuando pases 5 minutos fuera de la app.',
+      biometrics: 'Bloquear con rostro o huella',
+      passcode: 'Bloquear con mi código',
+      password: 'Bloquear con mi contraseña',
+      skip: 'Ahora no',
+    },
+  },
+});
