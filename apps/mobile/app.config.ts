@@ -45,7 +45,7 @@ export default {
   experiments: { baseUrl: '/app' },
   plugins: [
     // One bundle, so that a screen that was never opened still opens offline.
-    ['expo-router', { asyncRoutes: false }],
+    ['expo-router', { asyncRoutes: false, sitemap: false }],
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { configureAndroidBackup: false }],

@@ -5,9 +5,11 @@ import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
+import { setPageLanguage } from './page-language';
 import { deviceValue } from './storage';
 
 export const i18n = createInstance().use(initReactI18next);
+i18n.on('languageChanged', setPageLanguage);
 // React shows text as text, so nothing needs escaping.
 void i18n.init({
   resources: {},

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Concealed } from '../platform/concealed';
 import { IconButton } from './Button';
 import { XIcon } from './icons';
 import { Inline } from './Stack';
@@ -20,6 +21,7 @@ interface SheetProps {
 /** A panel at the bottom of the screen, under the thumb. */
 export function Sheet(props: SheetProps) {
   const still = useReducedMotion();
+  if (use(Concealed)) return null;
   return (
     <Modal
       transparent

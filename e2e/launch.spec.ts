@@ -1,0 +1,100 @@
+import { button, expect, expectAccessible, submitSignIn, test } from './support/index.ts';
+
+const homeTab = (page) => page.getByRole('tab', { name: 'Home' });
+
+test('a clean install signs in to the current pay period (acceptance check 1)', async ({ page, world }) => {
+  await world.shifts({ cardTips: 18_450 }, { date: world.date(-7), cardTips: 99_900 });
+  const ana = await world.signUp('ana');
+  await page.goto('/');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expectAccessible(page);
+  await submitSignIn(page, ana.email);
+
+  await expect(page.getByText('$184.50').first()).toBeVisible();
+  await expect(page.getByText('$999.00')).toBeHidden();
+});
+
+test('someone with no workplace is told what to do, and moves on once linked (acceptance check 2)', async ({
+  page,
+  world,
+}) => {
+  const dee = await world.signUp('dee');
+  // With no live updates, only the button can find the link.
+  await page.route('**/events', (route) => route.abort());
+  await page.goto('/app/');
+  await submitSignIn(page, dee.email);
+  await expect(page.getByText('dee@example.com')).toBeVisible();
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await button(page, 'Check again').click();
+  await expect(page.getByText(/^Not linked yet/)).toBeVisible();
+  await expectAccessible(page);
+
+  world.feed.employees.push({ employeeRef: 'dee', email: dee.email, displayName: 'Dee', role: 'Host', active: true });
+  await world.sync();
+  await button(page, 'Check again').click();
+  await expect(homeTab(page)).toBeVisible();
+});
+
+test('Loading gives up after 15 seconds, and Retry reaches Home (acceptance check 3)', async ({ page, world }) => {
+  const ana = await world.signUp('ana');
+  await page.route(/\/(home|events)(\?|$)/, () => {});
+  await page.goto('/app/');
+  await submitSignIn(page, ana.email);
+  await expect(page.getByRole('heading', { name: 'Loading your tips' })).toBeVisible();
+  await expectAccessible(page);
+
+  await expect(page.getByText('The connection is too slow. Try again.')).toBeVisible({ timeout: 25_000 });
+  await expectAccessible(page);
+  await page.route(/\/home(\?|$)/, (route) => route.continue());
+  await button(page, 'Retry').click();
+  await expect(homeTab(page)).toBeVisible();
+});
+
+test('a returning user sees the saved Home before the server answers, and needs no refresh', async ({
+  page,
+  world,
+  signIn,
+}) => {
+  await world.shifts({ cardTips: 18_450 });
+  await signIn('ana');
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('tiptrack.user.cache'))).toContain('18450');
+
+  const asked = [];
+  await page.route(/\/(home|auth\/\w+)(\?|$)/, (route) => void asked.push(new URL(route.request().url()).pathname));
+  await page.reload();
+  await expect(page.getByText('$184.50').first()).toBeVisible();
+  await expect.poll(() => [...new Set(asked)]).toEqual(['/home']);
+});
+
+test('a 503 shows the saved figures with Retry', async ({ page, world, signIn }) => {
+  await world.shifts({ cardTips: 18_450 });
+  await signIn('ana');
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('tiptrack.user.cache'))).toContain('18450');
+  let isDown = true;
+  await page.route('**/events', (route) => route.fulfill({ status: 503 }));
+  await page.route(/\/home(\?|$)/, (route) => (isDown ? route.fulfill({ status: 503 }) : route.continue()));
+  await page.reload();
+  await expect(page.getByText(/^Can’t reach Tiptrack · Updated/)).toBeVisible();
+  await expect(page.getByText('$184.50').first()).toBeVisible();
+
+  isDown = false;
+  await button(page, 'Retry').click();
+  await expect(page.getByText(/^Can’t reach Tiptrack/)).toBeHidden();
+});
+
+test('with no event stream, the poll brings a new tip', async ({ page, world, signIn }) => {
+  await page.route('**/events', (route) => route.abort());
+  await page.clock.install();
+  await signIn('ana');
+  await world.shifts({ cardTips: 4321 });
+  await page.clock.fastForward(15_000);
+  await expect(page.getByText('$43.21').first()).toBeVisible();
+});
+
+test('a link to nowhere leads back', async ({ page }) => {
+  await page.goto('/app/no-such-screen');
+  await expect(page.getByText('There’s nothing at this link')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Go to Home').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
