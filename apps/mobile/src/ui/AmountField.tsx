@@ -1,4 +1,4 @@
-import { ZERO, formatDecimal } from '@tiptrack/core';
+import { formatDecimal, ZERO } from '@tiptrack/core';
 import { StyleSheet } from 'react-native';
 
 import { Text } from './Text';

@@ -11,7 +11,7 @@ import {
 
 import { haptics } from '../platform/haptics';
 import type { ScreenQuery } from './QueryState';
-import { ScreenFrame, type ScreenFrameProps, pageColumn, useBottomInset } from './ScreenFrame';
+import { pageColumn, ScreenFrame, type ScreenFrameProps, useBottomInset } from './ScreenFrame';
 import { Stack } from './Stack';
 import { OnField, size, space, useColors } from './theme';
 

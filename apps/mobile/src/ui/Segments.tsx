@@ -26,6 +26,7 @@ export function Segments<Value extends string | number>({ label, options, value,
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
+              options.length === 2 && styles.half,
               pressed && { backgroundColor: colors.rule },
               chosen && { backgroundColor: colors.accent },
             ]}
@@ -47,6 +48,7 @@ export function Segments<Value extends string | number>({ label, options, value,
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+  half: { minWidth: '50%' },
   detail: { fontVariant: ['tabular-nums'] },
   segment: {
     flexGrow: 1,

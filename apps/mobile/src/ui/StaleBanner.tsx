@@ -9,7 +9,7 @@ import type { ScreenQuery } from './QueryState';
 import { Inline } from './Stack';
 import { useUiStrings } from './strings';
 import { Text } from './Text';
-import { size, space, useColors } from './theme';
+import { radius, size, space, useColors } from './theme';
 
 /** Says how old the figures are whenever they cannot be refreshed. */
 export function StaleBanner({ query }: { query: ScreenQuery }) {
@@ -20,8 +20,8 @@ export function StaleBanner({ query }: { query: ScreenQuery }) {
   if (query.data === undefined || (online && !query.error)) return null;
 
   return (
-    <View role="status" style={{ backgroundColor: colors.warnGround }}>
-      <Inline style={styles.banner}>
+    <View role="status" style={[styles.field, { backgroundColor: colors.field }]}>
+      <Inline style={[styles.banner, { backgroundColor: colors.warnGround }]}>
         <Icon glyph={online ? TriangleAlertIcon : WifiOffIcon} color="warn" size={18} />
         <Text variant="smallStrong" color="warn" style={styles.words}>
           {t(online ? 'unreachable' : 'offline')} · {t('updated', { time: format.time(query.dataUpdatedAt) })}
@@ -33,6 +33,13 @@ export function StaleBanner({ query }: { query: ScreenQuery }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { width: '100%', maxWidth: size.page, alignSelf: 'center', paddingHorizontal: space.gutter },
+  field: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+  banner: {
+    width: '100%',
+    maxWidth: size.page,
+    alignSelf: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
   words: { flex: 1, paddingVertical: space.xs },
 });

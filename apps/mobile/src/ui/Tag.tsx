@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import type { IconGlyph } from './icons';
 import { Inline } from './Stack';
 import { Text } from './Text';
-import { type Tone, radius, space, tones, useColors } from './theme';
+import { radius, space, type Tone, tones, useColors } from './theme';
 
 export function Tag({ label, tone = 'neutral', icon }: { label: string; tone?: Tone; icon?: IconGlyph }) {
   const colors = useColors();

@@ -1,4 +1,4 @@
-import { type ReactNode, createContext, use } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { type TextStyle, useColorScheme } from 'react-native';
 
 const light = {

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { Layout, type Widget, completeOrder } from '@tiptrack/core';
+import { completeOrder, Layout, type Widget } from '@tiptrack/core';
 import { useEffect, useEffectEvent } from 'react';
 import * as v from 'valibot';
 

@@ -29,7 +29,7 @@ export const useHomeStrings = defineStrings('home', {
     },
     takeHome: {
       inProgress: '{{amount}} in progress',
-      basis: 'After pools and tip-outs, before tax.',
+      basis: 'Closed shifts, before tax.',
       received: 'Includes {{amount}} from teammates.',
       sent: 'You sent {{amount}} to teammates.',
     },
@@ -84,7 +84,7 @@ export const useHomeStrings = defineStrings('home', {
     },
     takeHome: {
       inProgress: '{{amount}} en curso',
-      basis: 'Después de fondos y repartos, antes de impuestos.',
+      basis: 'Turnos cerrados, antes de impuestos.',
       received: 'Incluye {{amount}} de compañeros.',
       sent: 'Enviaste {{amount}} a compañeros.',
     },
@@ -99,7 +99,7 @@ export const useHomeStrings = defineStrings('home', {
       in_one: 'Mañana',
       in_other: 'En {{count}} días',
       settled: '{{amount}} de propinas en tu cheque',
-      soFar: '{{amount}} de propinas en tu cheque hasta ahora',
+      soFar: '{{amount}} en tu cheque hasta ahora',
       covers: 'Periodo: {{dates}}',
     },
     available: {

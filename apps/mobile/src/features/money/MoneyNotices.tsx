@@ -32,14 +32,17 @@ function UnansweredPayout() {
   const t = usePayoutStrings();
   const { attempt, setAttempt, found } = useUnansweredPayout({ paused: !useIsFocused() });
   if (!attempt) return null;
-  if (!found)
+  if (!found) {
+    if (attempt.dismissed) return null;
     return (
       <Notice
         tone="warn"
         title={t('unanswered.title', { amount: formatMoney(attempt.amount) })}
         message={t('unanswered.message')}
+        action={{ label: t('unanswered.dismiss'), onPress: () => void setAttempt({ ...attempt, dismissed: true }) }}
       />
     );
+  }
 
   function view(id: string) {
     void setAttempt(undefined);

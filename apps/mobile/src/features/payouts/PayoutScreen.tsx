@@ -1,4 +1,4 @@
-import { type Payout, formatMoney } from '@tiptrack/core';
+import { formatMoney, type Payout } from '@tiptrack/core';
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,7 @@ import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useArrival } from '../destinations/names';
-import { StatusTag, cameToNothing, usePayoutTitle } from './PayoutRow';
+import { cameToNothing, StatusTag, usePayoutTitle } from './PayoutRow';
 import { usePayout } from './queries';
 import { usePayoutStrings } from './strings';
 import { Timeline } from './Timeline';

@@ -1,10 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { Cents, Payout, type PayoutRequest, listOf } from '@tiptrack/core';
+import { Cents, listOf, Payout, type PayoutRequest } from '@tiptrack/core';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import * as v from 'valibot';
 
-import { ApiError, api } from '../../platform/api';
+import { api, ApiError } from '../../platform/api';
 import { haptics } from '../../platform/haptics';
 import { newId } from '../../platform/ids';
 import { useUserValue } from '../../platform/storage';
@@ -12,7 +12,8 @@ import { useWorkplaceId } from '../../platform/workplace';
 import { useConfirmIdentity } from '../lock/useConfirmIdentity';
 import { payoutKey } from './queries';
 
-const Attempt = v.object({ key: v.string(), amount: Cents });
+/** Dismissing its notice keeps the key, since the request may still be on its way. */
+const Attempt = v.object({ key: v.string(), amount: Cents, dismissed: v.optional(v.boolean()) });
 
 /** The server has read the request and made nothing. After any other failure, the payout may exist. */
 const isRefusal = (error: unknown) => error instanceof ApiError && error.status === 422;
@@ -59,7 +60,9 @@ export function useMakePayout() {
       busy.current = false;
     },
   });
-  const made = send.data ?? found;
+  // Remembered, since `found` goes with the key, and the form must not open for a second payout as it leaves.
+  const [made, setMade] = useState<Payout>();
+  if (!made && (send.data ?? found)) setMade(send.data ?? found);
 
   const openMade = useEffectEvent((id: string) => {
     haptics.success();
@@ -82,5 +85,11 @@ export function useMakePayout() {
     send.mutate(request);
   }
 
-  return { confirm, sending, error: send.error, isMade: made !== undefined, unanswered: sending ? null : attempt };
+  return {
+    confirm,
+    sending,
+    error: send.error,
+    isMade: made !== undefined,
+    unanswered: sending || attempt?.dismissed ? null : attempt,
+  };
 }

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { Balance, Coworker, Payout, listOf } from '@tiptrack/core';
+import { Balance, Coworker, listOf, Payout } from '@tiptrack/core';
 
 import { api } from '../../platform/api';
 import { useWorkplaceId } from '../../platform/workplace';

@@ -36,11 +36,12 @@ export const usePayoutStrings = defineStrings('payouts', {
     },
     unanswered: {
       title: 'No answer about your {{amount}}',
-      message: 'We haven’t seen it go through. It’s safe to confirm again: you can’t be paid or charged twice.',
+      message: 'We haven’t seen it go through. It’s safe to confirm again: it can’t happen twice.',
       foundTitle: 'Your earlier request went through',
       found: 'The connection dropped, but we did get your request for {{amount}}.',
       nothingNew: 'This is that request. Nothing more was sent.',
       view: 'See it',
+      dismiss: 'Got it',
     },
     early: {
       title: 'Get paid early',
@@ -118,6 +119,7 @@ export const usePayoutStrings = defineStrings('payouts', {
       found: 'Se cortó la conexión, pero recibimos tu solicitud de {{amount}}.',
       nothingNew: 'Esta es esa solicitud. No se envió nada más.',
       view: 'Verla',
+      dismiss: 'Entendido',
     },
     early: {
       title: 'Cobrar antes',
@@ -125,7 +127,7 @@ export const usePayoutStrings = defineStrings('payouts', {
       explained: 'Son propinas que ya ganaste, no un préstamo. Lo que cobres ahora se resta de tu cheque.',
     },
     send: {
-      title: 'Enviar a un compañero',
+      title: 'Enviar propinas',
       search: 'Busca por nombre o puesto',
       nobody: 'No encontramos a nadie',
       nobodyHelp: 'Solo aparece el personal actual. Por ley, los gerentes no pueden recibir tus propinas.',

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { PayPeriod, listOf } from '@tiptrack/core';
+import { listOf, PayPeriod } from '@tiptrack/core';
 
 import { api } from '../../platform/api';
 import { useWorkplaceId } from '../../platform/workplace';

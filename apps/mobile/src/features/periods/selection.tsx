@@ -1,4 +1,4 @@
-import { type ReactNode, createContext, use, useState } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 
 import { useHome, useWorkplace } from '../launch/queries';
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { TipRule, listOf } from '@tiptrack/core';
+import { listOf, TipRule } from '@tiptrack/core';
 
 import { api } from '../../platform/api';
 import { useWorkplaceId } from '../../platform/workplace';

@@ -1,4 +1,4 @@
-import { type Shift, formatMoney, partsOf } from '@tiptrack/core';
+import { formatMoney, partsOf, type Shift } from '@tiptrack/core';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 

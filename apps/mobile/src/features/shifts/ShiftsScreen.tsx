@@ -1,4 +1,4 @@
-import { type Overview, type Shift, formatMoney } from '@tiptrack/core';
+import { formatMoney, type Overview, type Shift } from '@tiptrack/core';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { CashEdit, type Cents, Question, type QuestionRequest, Shift, ShiftDetail, listOf } from '@tiptrack/core';
+import { CashEdit, type Cents, listOf, Question, type QuestionRequest, Shift, ShiftDetail } from '@tiptrack/core';
 
 import { api } from '../../platform/api';
 import { useWorkplaceId } from '../../platform/workplace';

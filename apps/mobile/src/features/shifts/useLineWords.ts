@@ -1,4 +1,4 @@
-import { type ShiftDetail, type TipLine, cents, formatMoney } from '@tiptrack/core';
+import { cents, formatMoney, type ShiftDetail, type TipLine } from '@tiptrack/core';
 
 import { useShiftStrings } from './strings';
 

@@ -1,4 +1,4 @@
-import { type Overview, formatMoney, partsOf } from '@tiptrack/core';
+import { formatMoney, type Overview, partsOf } from '@tiptrack/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 

@@ -1,11 +1,11 @@
 import {
   type Balance,
   type Cents,
-  type PayoutRequest,
   cents,
   formatDecimal,
   formatMoney,
   limits,
+  type PayoutRequest,
 } from '@tiptrack/core';
 import { type ReactNode, useState } from 'react';
 

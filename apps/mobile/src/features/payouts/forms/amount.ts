@@ -1,4 +1,4 @@
-import { type Balance, type Cents, amountRefusal, cents, formatMoney, limits, parseAmount } from '@tiptrack/core';
+import { amountRefusal, type Balance, type Cents, cents, formatMoney, limits, parseAmount } from '@tiptrack/core';
 
 import { useUiStrings } from '../../../ui/strings';
 import { usePayoutStrings } from '../strings';

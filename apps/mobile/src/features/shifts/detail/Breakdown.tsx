@@ -1,4 +1,4 @@
-import { type ShiftDetail, type TipLine, formatMoney } from '@tiptrack/core';
+import { formatMoney, type ShiftDetail, type TipLine } from '@tiptrack/core';
 import { useState } from 'react';
 
 import { Bill, BillLine } from '../../../ui/Bill';

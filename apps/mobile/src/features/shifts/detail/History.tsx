@@ -1,4 +1,4 @@
-import { type CashEdit, type ShiftChange, type ShiftDetail, formatMoney } from '@tiptrack/core';
+import { type CashEdit, formatMoney, type ShiftChange, type ShiftDetail } from '@tiptrack/core';
 
 import { useFormat } from '../../../platform/format';
 import { Section } from '../../../ui/Section';

@@ -1,4 +1,4 @@
-import { type Question, formatMoney } from '@tiptrack/core';
+import { formatMoney, type Question } from '@tiptrack/core';
 
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';

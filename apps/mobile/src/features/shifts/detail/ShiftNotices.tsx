@@ -1,4 +1,4 @@
-import { type CashEdit, type ShiftDetail, formatMoney } from '@tiptrack/core';
+import { type CashEdit, formatMoney, type ShiftDetail } from '@tiptrack/core';
 
 import { ClockIcon } from '../../../ui/icons';
 import { Notice } from '../../../ui/Notice';

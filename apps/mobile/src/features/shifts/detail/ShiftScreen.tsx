@@ -1,4 +1,4 @@
-import { type ShiftDetail, cents, formatMoney } from '@tiptrack/core';
+import { cents, formatMoney, type ShiftDetail } from '@tiptrack/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { type TipLine, cents, checkCalculation, formatMoney } from '@tiptrack/core';
+import { cents, checkCalculation, formatMoney, type TipLine } from '@tiptrack/core';
 
 import { Icon } from '../../../ui/Icon';
 import { CheckIcon, TriangleAlertIcon } from '../../../ui/icons';

@@ -1,11 +1,11 @@
 import {
-  type ShiftDetail,
   cents,
   formatDecimal,
   formatMoney,
   isCashTipsInRange,
   limits,
   parseAmount,
+  type ShiftDetail,
 } from '@tiptrack/core';
 import { useState } from 'react';
 

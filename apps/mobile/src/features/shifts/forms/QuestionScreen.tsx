@@ -1,4 +1,4 @@
-import { QuestionRequest, type ShiftDetail, type TipLine, limits } from '@tiptrack/core';
+import { limits, QuestionRequest, type ShiftDetail, type TipLine } from '@tiptrack/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import * as v from 'valibot';
