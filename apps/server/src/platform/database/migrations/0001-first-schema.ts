@@ -145,6 +145,7 @@ const shifts = [
     check (state = 'closed' and provisional is null or owed = 0 and advanceable = 0)
   )`,
   `create index on shifts (employment_id, period_start)`,
+  `create index on shifts (employment_id, date)`,
   `create index on shifts (workplace_id, date)`,
   `create index shifts_unannounced on shifts (workplace_id) where not announced and advanceable > 0`,
   `create table shift_changes (
