@@ -10,7 +10,7 @@ import { checkOverduePayouts, checkPayout, onTransferNews, submitPayout } from '
 import { addPayoutRoutes } from './money/payouts/routes.ts';
 import { mailManagers } from './money/payroll/manager-reminders.ts';
 import { addBalanceRoutes, addDestinationRoutes } from './money/routes.ts';
-import { type Services, checkProcessor } from './money/services.ts';
+import { checkProcessor, type Services } from './money/services.ts';
 import { forgetOldNews } from './notifications/notify.ts';
 import { checkPushReceipt, sendPush } from './notifications/push.ts';
 import { addNotificationRoutes } from './notifications/routes.ts';
@@ -26,7 +26,7 @@ import { createApi } from './platform/http/create-api.ts';
 import { startJobs } from './platform/jobs/boss.ts';
 import type { JobHandlers, Jobs } from './platform/jobs/jobs.ts';
 import { loadKeys } from './platform/keys.ts';
-import { type Log, createLog } from './platform/log.ts';
+import { createLog, type Log } from './platform/log.ts';
 import { deliverMail } from './platform/mail.ts';
 import { chooseProcessor } from './processors/index.ts';
 import { createLocalProcessor } from './processors/local.ts';
@@ -56,7 +56,7 @@ export interface Server {
   services: Services;
   api: Api | undefined;
   /** Finishes the requests and jobs in hand. */
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 async function buildApi(services: Services): Promise<Api> {

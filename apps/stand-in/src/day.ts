@@ -1,11 +1,11 @@
 import { hash } from 'node:crypto';
 
-import { type LocalDate, instantOf, partsOf, weekdayOf } from '@tiptrack/core';
+import { instantOf, type LocalDate, partsOf, weekdayOf } from '@tiptrack/core';
 import type { ShiftRecordInput } from '@tiptrack/core/feed';
 
 import type { Check, Memory } from './memory.ts';
-import { type RecordLine, percentOf, poolLines } from './pools.ts';
-import { type Person, type Venue, sellingRoles } from './venues.ts';
+import { percentOf, poolLines, type RecordLine } from './pools.ts';
+import { type Person, sellingRoles, type Venue } from './venues.ts';
 
 const minuteMs = 60_000;
 const tradeByWeekday = [1, 0.7, 0.75, 0.85, 1, 1.35, 1.45];

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import path from 'node:path';
 
-import { type PeriodGrid, addDays, periodAround } from '@tiptrack/core';
+import { addDays, periodAround, type PeriodGrid } from '@tiptrack/core';
 import { Webhook } from 'standardwebhooks';
 
 import { createFeed } from './feed.ts';

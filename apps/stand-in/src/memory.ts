@@ -19,7 +19,7 @@ export interface Memory {
   slips?: { lateTip: string; wrongTipOut: string };
 }
 
-export function openMemory(file: string | undefined): { memory: Memory; save(): void } {
+export function openMemory(file: string | undefined): { memory: Memory; save: () => void } {
   const memory =
     file && existsSync(file)
       ? (JSON.parse(readFileSync(file, 'utf8')) as Memory)

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type LocalDate, addDays, businessDayOf, eachDay, weekdayOf } from '@tiptrack/core';
+import { addDays, businessDayOf, eachDay, type LocalDate, weekdayOf } from '@tiptrack/core';
 import type { ShiftRecordInput } from '@tiptrack/core/feed';
 
 import { checkOf, recordsOf, shiftIdOf } from './day.ts';

@@ -68,18 +68,16 @@ test('a cash edit is reviewed, and the pools follow it', async () => {
     .toMatchObject([{ shiftId, cashEdit: { status: 'rejected', reason: expect.stringContaining('quarter') } }]);
 
   await edit(shiftId, 9900);
-  await expect
-    .poll(pull)
-    .toEqual(
-      expect.arrayContaining([
-        expect.objectContaining({
-          shiftId,
-          cashTips: 9900,
-          cashEdit: { editId: 'edit 9900', status: 'applied', reason: null },
-        }),
-        expect.objectContaining({ employeeRef: 'e_marcus' }),
-      ]),
-    );
+  await expect.poll(pull).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({
+        shiftId,
+        cashTips: 9900,
+        cashEdit: { editId: 'edit 9900', status: 'applied', reason: null },
+      }),
+      expect.objectContaining({ employeeRef: 'e_marcus' }),
+    ]),
+  );
 });
 
 test('on every day of a year the server is on shift, with more than $50 available', async () => {

@@ -10,7 +10,7 @@ import { Refusal } from '../platform/errors.ts';
 import { sendMail } from '../platform/mail.ts';
 import { accountMail, codeLifetimeMinutes } from './mails.ts';
 import { hashPassword } from './passwords.ts';
-import { type TokenPair, endSessionsOf, startSession } from './sessions.ts';
+import { endSessionsOf, startSession, type TokenPair } from './sessions.ts';
 import { countAttempt, forgiveAttempt } from './throttles.ts';
 import { digestOf } from './tokens.ts';
 

@@ -5,7 +5,7 @@ import { Refusal } from '../platform/errors.ts';
 import type { SignedIn } from '../platform/http/api.ts';
 import { sendMail } from '../platform/mail.ts';
 import { accountMail } from './mails.ts';
-import { type TokenPair, endSessionsOf, startSession } from './sessions.ts';
+import { endSessionsOf, startSession, type TokenPair } from './sessions.ts';
 import { countAttempt, forgiveAttempt } from './throttles.ts';
 
 /** Argon2id at the library's defaults. Keyboards compose accents differently, hence the normal form. */

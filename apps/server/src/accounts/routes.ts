@@ -14,10 +14,10 @@ import * as v from 'valibot';
 
 import type { Context } from '../platform/context.ts';
 import { type Api, NoContent } from '../platform/http/api.ts';
-import { type JobData, enqueue } from '../platform/jobs/jobs.ts';
-import { type OnVerified, confirmReset, verifySignUp } from './codes.ts';
+import { enqueue, type JobData } from '../platform/jobs/jobs.ts';
+import { confirmReset, type OnVerified, verifySignUp } from './codes.ts';
 import { changePassword, confirmPassword, signIn } from './passwords.ts';
-import { type TokenPair, endSession, endSessionsOf, idleLifetimeMs, refreshSession } from './sessions.ts';
+import { endSession, endSessionsOf, idleLifetimeMs, refreshSession, type TokenPair } from './sessions.ts';
 import { countAttempt } from './throttles.ts';
 
 const SessionQuery = v.object({ session: v.optional(v.literal('cookie')) });

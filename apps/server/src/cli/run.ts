@@ -8,7 +8,7 @@ import { OperatorError } from '../platform/errors.ts';
 import { type Server, type ServerOptions, startServer } from '../server.ts';
 import type { Output, Reporter } from './command.ts';
 import { commands } from './commands/index.ts';
-import { type Invocation, acceptCommands, runInServer } from './socket.ts';
+import { acceptCommands, type Invocation, runInServer } from './socket.ts';
 
 export function execute(services: Services, { usage, input }: Invocation, reporter: Reporter): Promise<Output> {
   const command = commands.find((each) => each.usage === usage);

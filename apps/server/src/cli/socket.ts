@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { chmod, mkdir, rm } from 'node:fs/promises';
-import { type Socket, connect, createServer } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { OperatorError, messageOf } from '../platform/errors.ts';
+import { messageOf, OperatorError } from '../platform/errors.ts';
 import type { Output, Reporter } from './command.ts';
 
 export interface Invocation {

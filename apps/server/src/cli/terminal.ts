@@ -24,7 +24,7 @@ const quietProgressMs = 2000;
 export function createReporter(): Reporter & { clear(): void } {
   const { stderr } = process;
   let lastShownAt = performance.now();
-  const clear = () => void (stderr.isTTY && stderr.write('\r\u001B[K'));
+  const clear = () => void stderr.write(stderr.isTTY ? '\r\u001B[K' : '');
   return {
     clear,
     warn(line) {

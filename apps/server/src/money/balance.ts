@@ -1,11 +1,11 @@
 import {
+  atLeastZero,
   type Balance,
+  balanceOf,
   type Cents,
+  cents,
   type LocalDate,
   type PayoutBlock,
-  atLeastZero,
-  balanceOf,
-  cents,
 } from '@tiptrack/core';
 import { type InferResult, sql } from 'kysely';
 

@@ -1,10 +1,10 @@
 import {
   type BankAccountRequest,
+  businessDayOf,
   type Destination,
   type Destinations,
-  type LocalDate,
-  businessDayOf,
   limits,
+  type LocalDate,
   nextBankingDay,
 } from '@tiptrack/core';
 

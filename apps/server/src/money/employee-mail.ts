@@ -1,4 +1,4 @@
-import { type Cents, type Locale, formatMoney } from '@tiptrack/core';
+import { type Cents, formatMoney, type Locale } from '@tiptrack/core';
 
 import type { Mail } from '../platform/mail.ts';
 import type { Settings } from '../workplaces/workplaces.ts';

@@ -5,7 +5,7 @@ import { notify } from '../notifications/notify.ts';
 import { inTransaction } from '../platform/context.ts';
 import { anyOf } from '../platform/database/sql.ts';
 import { isFinalized, unsettledPeriodsOf } from '../workplaces/periods.ts';
-import { type Workplace, lockWorkplace, todayAt } from '../workplaces/workplaces.ts';
+import { lockWorkplace, todayAt, type Workplace } from '../workplaces/workplaces.ts';
 import type { Services } from './services.ts';
 
 /** One notification for all of a person's shifts in the period. */

@@ -1,4 +1,4 @@
-import { type Payday, emptyStatement, projectStatements } from '@tiptrack/core';
+import { emptyStatement, type Payday, projectStatements } from '@tiptrack/core';
 
 import type { Employment } from '../workplaces/employments.ts';
 import { type Period, periodsOf, statusOf } from '../workplaces/periods.ts';

@@ -3,17 +3,17 @@ import {
   BankAccountRequest,
   Destination,
   Destinations,
-  LocalDate,
-  PayPeriod,
-  Payday,
-  RenameDestinationRequest,
   listOf,
+  LocalDate,
+  Payday,
+  PayPeriod,
+  RenameDestinationRequest,
 } from '@tiptrack/core';
 import * as v from 'valibot';
 
 import { type Api, IdParams, NoContent, WorkplaceQuery } from '../platform/http/api.ts';
 import { askerOf, employmentOf } from '../workplaces/employments.ts';
-import { PeriodQuery, askedPeriod } from '../workplaces/period-ids.ts';
+import { askedPeriod, PeriodQuery } from '../workplaces/period-ids.ts';
 import { todayAt } from '../workplaces/workplaces.ts';
 import { standingOf } from './balance.ts';
 import { addBankAccount, changeBankAccount, destinationsOf } from './destinations.ts';

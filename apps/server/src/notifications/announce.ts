@@ -24,7 +24,7 @@ function usersIn(audience: Audience) {
 
 /** Tells these people's open apps what to refetch, through any process, once the transaction commits. */
 export async function announce({ db }: Context, audience: Audience, topics: Topic[]): Promise<void> {
-  if (Object.values(audience).some((ids) => ids.length === 0)) return;
+  if (Object.values<{ length: number }>(audience).some((ids) => ids.length === 0)) return;
   await sql`
     select pg_notify(${liveChannel}, json_build_object('userIds', json_agg(id), 'topics', ${topics}::text[])::text)
     from (select id, row_number() over () / ${sql.lit(usersPerMessage)} as message from (${usersIn(audience)}) as users) as numbered

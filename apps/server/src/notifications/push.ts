@@ -2,7 +2,7 @@ import type { ExpoPushReceipt, ExpoPushTicket } from 'expo-server-sdk';
 
 import { minuteMs } from '../platform/clock.ts';
 import type { Context } from '../platform/context.ts';
-import { type JobData, enqueue } from '../platform/jobs/jobs.ts';
+import { enqueue, type JobData } from '../platform/jobs/jobs.ts';
 import { notificationView, selectNotifications } from './words.ts';
 
 const receiptAfterMs = 15 * minuteMs;

@@ -1,4 +1,4 @@
-import { Notification, ReadNotificationsRequest, listOf } from '@tiptrack/core';
+import { listOf, Notification, ReadNotificationsRequest } from '@tiptrack/core';
 
 import type { Context } from '../platform/context.ts';
 import { anyOf } from '../platform/database/sql.ts';

@@ -1,4 +1,4 @@
-import { type DestinationStream, type Logger, destination, pino } from 'pino';
+import { destination, type DestinationStream, type Logger, pino } from 'pino';
 
 import type { Config } from './config.ts';
 

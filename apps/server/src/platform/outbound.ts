@@ -94,8 +94,8 @@ export function createOutbound(options: OutboundOptions, Failure: new (message: 
   });
   http.interceptors.response.use(
     (response) => {
-      const { config, status, data } = response;
-      if (config.method === 'get' && status === 200 && typeof data === 'string') {
+      const { config, status } = response;
+      if (config.method === 'get' && status === 200 && typeof response.data === 'string') {
         throw failure('sent an answer that is not JSON', config);
       }
       return response;

@@ -1,6 +1,6 @@
 import type { Config } from '../platform/config.ts';
 import { OperatorError, parseForOperator } from '../platform/errors.ts';
-import { IncreaseVariables, createIncrease } from './increase/index.ts';
+import { createIncrease, IncreaseVariables } from './increase/index.ts';
 import type { PayoutProcessor } from './processor.ts';
 
 /** Null where the operator has chosen none, and no money moves. */

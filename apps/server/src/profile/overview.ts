@@ -1,11 +1,11 @@
-import { type LocalDate, type Overview, type Shift, addDays, eachDay, earlierOf, sumOf } from '@tiptrack/core';
+import { addDays, eachDay, earlierOf, type LocalDate, type Overview, type Shift, sumOf } from '@tiptrack/core';
 
 import { standingOf } from '../money/balance.ts';
 import { nextPaidPeriod, paydayOf } from '../money/payday.ts';
 import type { Services } from '../money/services.ts';
 import { payPeriodsOf } from '../money/take-home.ts';
 import { newestFirst } from '../shifts/detail.ts';
-import { selectOwnShifts, shiftView, shiftsInPeriod } from '../shifts/shifts.ts';
+import { selectOwnShifts, shiftsInPeriod, shiftView } from '../shifts/shifts.ts';
 import { type Employment, ensureCurrentPeriod, workplaceView } from '../workplaces/employments.ts';
 import { noSuchPeriod, periodStartOf } from '../workplaces/period-ids.ts';
 import { todayAt } from '../workplaces/workplaces.ts';

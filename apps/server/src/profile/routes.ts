@@ -1,4 +1,4 @@
-import { HelpRequest, Home, Layout, PasswordRequest, User, UserPatch, completeOrder } from '@tiptrack/core';
+import { completeOrder, HelpRequest, Home, Layout, PasswordRequest, User, UserPatch } from '@tiptrack/core';
 
 import type { Services } from '../money/services.ts';
 import { Refusal } from '../platform/errors.ts';

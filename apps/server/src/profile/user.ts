@@ -1,4 +1,4 @@
-import { type Layout, type User, type UserPatch, completeOrder } from '@tiptrack/core';
+import { completeOrder, type Layout, type User, type UserPatch } from '@tiptrack/core';
 
 import { signInRefusal } from '../accounts/authentication.ts';
 import { accountMail } from '../accounts/mails.ts';

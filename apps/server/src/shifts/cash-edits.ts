@@ -1,12 +1,12 @@
 import {
   type CashEdit,
   type Cents,
-  type LocalDate,
-  ZERO,
-  formatMoney,
   cents,
+  formatMoney,
   isCashTipsInRange,
   limits,
+  type LocalDate,
+  ZERO,
 } from '@tiptrack/core';
 
 import { announce } from '../notifications/announce.ts';
@@ -19,7 +19,7 @@ import { sendMail } from '../platform/mail.ts';
 import { isFinalized } from '../workplaces/periods.ts';
 import { rulesOf } from '../workplaces/rules.ts';
 import { lockWorkplace } from '../workplaces/workplaces.ts';
-import { cashEditView, cashEditsGoTo, findOwnShift } from './detail.ts';
+import { cashEditsGoTo, cashEditView, findOwnShift } from './detail.ts';
 import { cashCorrectionMail } from './manager-mail.ts';
 
 /** Nothing answers an edit that went to the manager except a new figure, so a newer edit may take its place. */

@@ -1,12 +1,12 @@
 import {
+  allLines,
+  amountOfLine,
   type Calculation,
   type CashEdit,
   type Line,
   type Question,
   type ShiftDetail,
   type SingleTip,
-  allLines,
-  amountOfLine,
 } from '@tiptrack/core';
 
 import type { Context } from '../platform/context.ts';

@@ -1,4 +1,4 @@
-import { type PaidOnShift, type ShiftAmounts, ZERO, cents, shiftFigures } from '@tiptrack/core';
+import { cents, type PaidOnShift, type ShiftAmounts, shiftFigures, ZERO } from '@tiptrack/core';
 
 import type { Row } from '../platform/database/tables.ts';
 

@@ -1,4 +1,4 @@
-import { type Cents, type Line, type LineKind, allLines, formatMoney } from '@tiptrack/core';
+import { allLines, type Cents, formatMoney, type Line, type LineKind } from '@tiptrack/core';
 import type { FeedRule } from '@tiptrack/core/feed';
 
 import type { Mail } from '../platform/mail.ts';

@@ -1,4 +1,4 @@
-import { type Question, type QuestionRequest, allLines, amountOfLine, limits } from '@tiptrack/core';
+import { allLines, amountOfLine, limits, type Question, type QuestionRequest } from '@tiptrack/core';
 
 import { announce } from '../notifications/announce.ts';
 import { type Context, inTransaction } from '../platform/context.ts';

@@ -1,9 +1,9 @@
-import { CashEdit, CashEditRequest, Question, QuestionRequest, Shift, ShiftDetail, listOf } from '@tiptrack/core';
+import { CashEdit, CashEditRequest, listOf, Question, QuestionRequest, Shift, ShiftDetail } from '@tiptrack/core';
 
 import type { Context } from '../platform/context.ts';
 import { type Api, IdParams } from '../platform/http/api.ts';
 import { askerOf, employmentOf } from '../workplaces/employments.ts';
-import { PeriodQuery, askedPeriod, periodStartOf } from '../workplaces/period-ids.ts';
+import { askedPeriod, PeriodQuery, periodStartOf } from '../workplaces/period-ids.ts';
 import { editCash } from './cash-edits.ts';
 import { shiftDetail } from './detail.ts';
 import { askQuestion } from './questions.ts';

@@ -1,4 +1,4 @@
-import { type LocalDate, type Shift, cents } from '@tiptrack/core';
+import { cents, type LocalDate, type Shift } from '@tiptrack/core';
 import type { ExpressionBuilder, InferResult } from 'kysely';
 
 import type { Context } from '../platform/context.ts';

@@ -4,12 +4,12 @@ import * as v from 'valibot';
 
 import { type Context, inTransaction } from '../platform/context.ts';
 import { anyOf } from '../platform/database/sql.ts';
-import { type EditOutcome, datesWithTypedCash, resolveEdits, selectPendingEdits } from '../shifts/cash-edits.ts';
+import { datesWithTypedCash, type EditOutcome, resolveEdits, selectPendingEdits } from '../shifts/cash-edits.ts';
 import type { StoredShift } from '../shifts/figures.ts';
 import { lockWorkplace } from '../workplaces/workplaces.ts';
 import { openBooks } from './books.ts';
 import { nextShift, voided } from './next-shift.ts';
-import { type Update, saveShifts } from './save-shifts.ts';
+import { saveShifts, type Update } from './save-shifts.ts';
 
 export interface Applied {
   added: number;

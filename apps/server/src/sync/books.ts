@@ -1,10 +1,10 @@
-import { type LocalDate, addDays, earlierOf, laterOf } from '@tiptrack/core';
+import { addDays, earlierOf, laterOf, type LocalDate } from '@tiptrack/core';
 import type { ShiftRecord } from '@tiptrack/core/feed';
 
 import type { Context } from '../platform/context.ts';
 import { anyOf } from '../platform/database/sql.ts';
 import type { StoredShift } from '../shifts/figures.ts';
-import { type Period, ensurePeriods, periodsOf } from '../workplaces/periods.ts';
+import { ensurePeriods, type Period, periodsOf } from '../workplaces/periods.ts';
 
 export type Books = Awaited<ReturnType<typeof openBooks>>;
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type LocalDate, addDays, businessDayOf, earlierOf, laterOf, periodAround } from '@tiptrack/core';
+import { addDays, businessDayOf, earlierOf, laterOf, type LocalDate, periodAround } from '@tiptrack/core';
 import { WorkplaceSettings } from '@tiptrack/core/settings';
 import * as v from 'valibot';
 
@@ -8,9 +8,9 @@ import type { Services } from '../money/services.ts';
 import { announce } from '../notifications/announce.ts';
 import { inTransaction } from '../platform/context.ts';
 import { OperatorError, parseForOperator } from '../platform/errors.ts';
-import { TipSystemConfig, sourceOf } from '../tip-systems/index.ts';
+import { sourceOf, TipSystemConfig } from '../tip-systems/index.ts';
 import { ensurePeriods, ensurePeriodsThrough } from '../workplaces/periods.ts';
-import { type Settings, type Workplace, allWorkplaces, lockWorkplace, todayAt } from '../workplaces/workplaces.ts';
+import { allWorkplaces, lockWorkplace, type Settings, todayAt, type Workplace } from '../workplaces/workplaces.ts';
 import { applyNewSettings } from './new-settings.ts';
 import { openTipSystem, tipSystemConfigOf } from './tip-system-of.ts';
 

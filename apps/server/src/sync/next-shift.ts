@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { ZERO, withheldReceipts } from '@tiptrack/core';
+import { withheldReceipts, ZERO } from '@tiptrack/core';
 import type { ShiftRecord } from '@tiptrack/core/feed';
 
-import { type StoredShift, figuresOf, isConfirmed } from '../shifts/figures.ts';
+import { figuresOf, isConfirmed, type StoredShift } from '../shifts/figures.ts';
 import type { Period } from '../workplaces/periods.ts';
 
 interface Setting {

@@ -4,7 +4,7 @@ import { type Context, inTransaction } from '../platform/context.ts';
 import type { ShiftPage, TipSystem } from '../tip-systems/tip-system.ts';
 import { applyRules } from '../workplaces/rules.ts';
 import { applyStaff } from '../workplaces/staff.ts';
-import { type Workplace, todayAt } from '../workplaces/workplaces.ts';
+import { todayAt, type Workplace } from '../workplaces/workplaces.ts';
 import { applyRecords, batchesOf, recordsPerBatch, voidMissing } from './apply-records.ts';
 import type { Lease } from './lease.ts';
 import {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type ShiftChange, allLines, cents, changedLines } from '@tiptrack/core';
+import { allLines, cents, changedLines, type ShiftChange } from '@tiptrack/core';
 
 import { lockBalances } from '../money/locks.ts';
 import { announce } from '../notifications/announce.ts';

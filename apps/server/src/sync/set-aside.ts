@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import { Id, type LocalDate, addDays, limits } from '@tiptrack/core';
+import { addDays, Id, limits, type LocalDate } from '@tiptrack/core';
 import { FeedEmployee, FeedRule, ShiftRecord } from '@tiptrack/core/feed';
 import * as v from 'valibot';
 

@@ -6,11 +6,11 @@ import { announceNews } from '../money/news.ts';
 import { settlePeriods } from '../money/payroll/settle.ts';
 import type { Services } from '../money/services.ts';
 import { minuteMs } from '../platform/clock.ts';
-import { OperatorError, messageOf } from '../platform/errors.ts';
+import { messageOf, OperatorError } from '../platform/errors.ts';
 import { enqueue } from '../platform/jobs/jobs.ts';
 import { workplaceById } from '../workplaces/workplaces.ts';
 import { leaseMs, withLease } from './lease.ts';
-import { type Pull, type Tally, pullRules, pullShifts, pullStaff } from './pull.ts';
+import { type Pull, pullRules, pullShifts, pullStaff, type Tally } from './pull.ts';
 import { tipSystemOf } from './tip-system-of.ts';
 
 export interface Synced extends Tally {

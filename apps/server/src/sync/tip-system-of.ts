@@ -1,5 +1,5 @@
 import type { Context } from '../platform/context.ts';
-import { type TipSystemConfig, createTipSystem } from '../tip-systems/index.ts';
+import { createTipSystem, type TipSystemConfig } from '../tip-systems/index.ts';
 import type { TipSystem } from '../tip-systems/tip-system.ts';
 import type { Settings, Workplace } from '../workplaces/workplaces.ts';
 

@@ -1,8 +1,8 @@
-import { LocalDate, limits, text } from '@tiptrack/core';
+import { limits, LocalDate, text } from '@tiptrack/core';
 import { Webhook as StandardWebhook } from 'standardwebhooks';
 import * as v from 'valibot';
 
-import { BaseUrl, Secret, accepting, createHttp, createReader } from './http.ts';
+import { accepting, BaseUrl, createHttp, createReader, Secret } from './http.ts';
 import { type TipSystem, type TipSystemContext, TipSystemError } from './tip-system.ts';
 
 export const FeedConfig = v.strictObject({

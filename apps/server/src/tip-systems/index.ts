@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { SevenShiftsConfig, createSevenShifts } from './7shifts/index.ts';
-import { FeedConfig, createFeed } from './feed.ts';
-import { SquareConfig, createSquare } from './square/index.ts';
+import { createSevenShifts, SevenShiftsConfig } from './7shifts/index.ts';
+import { createFeed, FeedConfig } from './feed.ts';
+import { createSquare, SquareConfig } from './square/index.ts';
 import type { TipSystem, TipSystemContext } from './tip-system.ts';
 
 /** The `tipSystem` of a workplace file. */

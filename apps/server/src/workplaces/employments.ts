@@ -1,5 +1,5 @@
 import type { Workplace as WorkplaceView } from '@tiptrack/core';
-import { type Expression, type ExpressionBuilder, type InferResult, type SqlBool, sql } from 'kysely';
+import { type Expression, type ExpressionBuilder, type InferResult, sql, type SqlBool } from 'kysely';
 
 import type { Context } from '../platform/context.ts';
 import type { Db } from '../platform/database/engine.ts';

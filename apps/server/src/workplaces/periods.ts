@@ -1,19 +1,19 @@
 import {
-  type DateRange,
-  type LocalDate,
-  type PeriodStatus,
   addDays,
+  type DateRange,
   earlierOf,
   laterOf,
+  type LocalDate,
   paydayTermsOf,
   periodAround,
   periodsFrom,
+  type PeriodStatus,
 } from '@tiptrack/core';
 
 import { type Context, inTransaction } from '../platform/context.ts';
 import { insertRows } from '../platform/database/sql.ts';
 import type { Row } from '../platform/database/tables.ts';
-import { type Workplace, lockWorkplace } from './workplaces.ts';
+import { lockWorkplace, type Workplace } from './workplaces.ts';
 
 export type Period = Row<'periods'>;
 

@@ -1,4 +1,4 @@
-import { Coworker, TipRule, listOf } from '@tiptrack/core';
+import { Coworker, listOf, TipRule } from '@tiptrack/core';
 import * as v from 'valibot';
 
 import type { Context } from '../platform/context.ts';

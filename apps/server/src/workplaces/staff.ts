@@ -6,7 +6,7 @@ import { insertRows } from '../platform/database/sql.ts';
 import type { Row } from '../platform/database/tables.ts';
 import { OperatorError } from '../platform/errors.ts';
 import { linkAccounts } from './linking.ts';
-import { type Settings, lockWorkplace } from './workplaces.ts';
+import { lockWorkplace, type Settings } from './workplaces.ts';
 
 export type StaffMember = Row<'employments'>;
 

@@ -1,4 +1,4 @@
-import { type LocalDate, businessDayOf } from '@tiptrack/core';
+import { businessDayOf, type LocalDate } from '@tiptrack/core';
 
 import type { Context } from '../platform/context.ts';
 import { isUuid } from '../platform/database/sql.ts';

@@ -27,7 +27,7 @@ export async function startFeed() {
     finalizedThrough: null,
     pageSize: 500,
     /** Called before each request. Returning a status answers with it, as an outage would. */
-    intercept: (_request) => undefined,
+    intercept: (_request): unknown => undefined,
     /** Returning a reason rejects the edit with 422. */
     reviewCashEdit: (_edit) => undefined,
     cashEdits: [],

@@ -1,4 +1,4 @@
-import { type LocalDate, addDays, partsOf, weekdayOf } from './dates.ts';
+import { addDays, type LocalDate, partsOf, weekdayOf } from './dates.ts';
 
 const [sunday, monday, thursday, saturday] = [0, 1, 4, 6];
 const fixedHolidays = ['01-01', '06-19', '07-04', '11-11', '12-25'];

@@ -1,4 +1,4 @@
-import { type LocalDate, addDays, dateOf, utcMidnight } from './dates.ts';
+import { addDays, dateOf, type LocalDate, utcMidnight } from './dates.ts';
 
 export interface WorkplaceClock {
   timezone: string;

@@ -1,6 +1,6 @@
 import { bankingDayOnOrBefore } from './banking-days.ts';
-import { type WorkplaceClock, startOfBusinessDay } from './business-days.ts';
-import { type LocalDate, addDays, dateOf, daysBetween, laterOf, partsOf } from './dates.ts';
+import { startOfBusinessDay, type WorkplaceClock } from './business-days.ts';
+import { addDays, dateOf, daysBetween, laterOf, type LocalDate, partsOf } from './dates.ts';
 
 export type PeriodGrid =
   | { payPeriodType: 'weekly' | 'biweekly'; periodAnchorDate: LocalDate }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { LocalDate, addDays } from '../calendar/dates.ts';
-import { Cents, ZERO, atLeastZero, cents, sumOf } from './cents.ts';
+import { addDays, LocalDate } from '../calendar/dates.ts';
+import { atLeastZero, Cents, cents, sumOf, ZERO } from './cents.ts';
 import { type Position, type PositionShift, totalsOfDraws } from './position.ts';
 import { projectStatements } from './statements.ts';
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { LocalDate } from '../calendar/dates.ts';
-import { Cents, ZERO, atLeastZero, cents, sumOf } from './cents.ts';
+import { atLeastZero, Cents, cents, sumOf, ZERO } from './cents.ts';
 import { type Draw, type Position, type PositionShift, totalsOfDraws } from './position.ts';
 
 /**

@@ -1,4 +1,4 @@
-import { Email, balanceOf, formatMoney, limits, requiredText } from '@tiptrack/core';
+import { balanceOf, Email, formatMoney, limits, requiredText } from '@tiptrack/core';
 import * as v from 'valibot';
 
 import { writeFinalStatement, writeOffShortfall } from '../../money/payroll/leavers.ts';
@@ -6,9 +6,9 @@ import { positionsAt } from '../../money/position.ts';
 import { inTransaction } from '../../platform/context.ts';
 import { invite } from '../../workplaces/invitations.ts';
 import { relink } from '../../workplaces/linking.ts';
-import { type StaffMember, findStaffMember, setDeactivated, staffOf } from '../../workplaces/staff.ts';
+import { findStaffMember, setDeactivated, type StaffMember, staffOf } from '../../workplaces/staff.ts';
 import { lockWorkplace, todayAt, workplaceById } from '../../workplaces/workplaces.ts';
-import { type CommandContext, Flag, defineCommand } from '../command.ts';
+import { type CommandContext, defineCommand, Flag } from '../command.ts';
 import { table } from '../terminal.ts';
 import { statementsTable } from './payroll.ts';
 

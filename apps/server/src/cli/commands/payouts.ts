@@ -4,7 +4,7 @@ import { payoutsForManagers } from '../../money/payouts/payouts.ts';
 import { payeeOf, payoutsCsv } from '../../money/payroll/manager-mail.ts';
 import { testWarning } from '../../money/payroll/payroll.ts';
 import { workplaceById } from '../../workplaces/workplaces.ts';
-import { Flag, OptionalDate, defineCommand } from '../command.ts';
+import { defineCommand, Flag, OptionalDate } from '../command.ts';
 import { table } from '../terminal.ts';
 
 export const payoutsCommand = defineCommand({

@@ -1,9 +1,9 @@
-import { LocalDate, formatMoney } from '@tiptrack/core';
+import { formatMoney, LocalDate } from '@tiptrack/core';
 
 import {
-  type Payroll,
   figureColumns,
   figureHeadings,
+  type Payroll,
   payrollCsv,
   payrollOf,
   payrollRemarks,
@@ -12,9 +12,9 @@ import {
 import { settlePeriods } from '../../money/payroll/settle.ts';
 import { inSnapshot } from '../../platform/context.ts';
 import { OperatorError } from '../../platform/errors.ts';
-import { type Period, ensurePeriodsThrough, periodHolding } from '../../workplaces/periods.ts';
-import { type Workplace, todayAt, workplaceById } from '../../workplaces/workplaces.ts';
-import { type CommandContext, Flag, defineCommand } from '../command.ts';
+import { ensurePeriodsThrough, type Period, periodHolding } from '../../workplaces/periods.ts';
+import { todayAt, type Workplace, workplaceById } from '../../workplaces/workplaces.ts';
+import { type CommandContext, defineCommand, Flag } from '../command.ts';
 import { table } from '../terminal.ts';
 import { syncAndReport } from './sync.ts';
 

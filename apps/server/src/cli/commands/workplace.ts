@@ -4,11 +4,11 @@ import path from 'node:path';
 import * as v from 'valibot';
 
 import { announce } from '../../notifications/announce.ts';
-import { OperatorError, messageOf } from '../../platform/errors.ts';
+import { messageOf, OperatorError } from '../../platform/errors.ts';
 import { addWorkplace, parseWorkplaceFile, updateWorkplace } from '../../sync/connect.ts';
 import { problemsAt } from '../../sync/set-aside.ts';
 import { staffOf } from '../../workplaces/staff.ts';
-import { type Workplace, allWorkplaces, workplaceById } from '../../workplaces/workplaces.ts';
+import { allWorkplaces, type Workplace, workplaceById } from '../../workplaces/workplaces.ts';
 import { type CommandContext, defineCommand } from '../command.ts';
 import { describeSync, syncAndReport } from './sync.ts';
 

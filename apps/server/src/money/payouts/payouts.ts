@@ -1,4 +1,4 @@
-import { type LocalDate, type Payout, ZERO, payoutStatuses } from '@tiptrack/core';
+import { type LocalDate, type Payout, payoutStatuses, ZERO } from '@tiptrack/core';
 import type { InferResult } from 'kysely';
 
 import type { Context } from '../../platform/context.ts';

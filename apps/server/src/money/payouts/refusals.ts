@@ -1,4 +1,4 @@
-import { type Balance, type Cents, type PayoutBlock, amountRefusal, cents, formatMoney, limits } from '@tiptrack/core';
+import { amountRefusal, type Balance, type Cents, cents, formatMoney, limits, type PayoutBlock } from '@tiptrack/core';
 
 import { Refusal } from '../../platform/errors.ts';
 import { isManager } from '../../workplaces/staff.ts';

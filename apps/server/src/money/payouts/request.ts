@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type LocalDate, type Payout, type PayoutRequest, businessDayOf } from '@tiptrack/core';
+import { businessDayOf, type LocalDate, type Payout, type PayoutRequest } from '@tiptrack/core';
 import { sql } from 'kysely';
 
 import { later } from '../../platform/clock.ts';
@@ -14,7 +14,7 @@ import { type BalanceParams, selectBalance, standingFrom } from '../balance.ts';
 import { arrivalOf } from '../destinations.ts';
 import { lockOwnBalance } from '../locks.ts';
 import { openPeriodOf } from '../position.ts';
-import { type Services, recordProcessor } from '../services.ts';
+import { recordProcessor, type Services } from '../services.ts';
 import { type NamedPayout, payoutByKey, payoutView } from './payouts.ts';
 import { blockedRefusal, checkAmount, checkDestination, checkRecipient } from './refusals.ts';
 import { firstCheckAfterMs } from './status.ts';

@@ -1,11 +1,11 @@
-import { Id, Payout, PayoutRequest, listOf } from '@tiptrack/core';
+import { Id, listOf, Payout, PayoutRequest } from '@tiptrack/core';
 import * as v from 'valibot';
 
 import { Refusal } from '../../platform/errors.ts';
-import { type Api, IdParams, NoContent, WorkplaceQuery, withRawBodies } from '../../platform/http/api.ts';
+import { type Api, IdParams, NoContent, withRawBodies, WorkplaceQuery } from '../../platform/http/api.ts';
 import { askerOf, employmentOf } from '../../workplaces/employments.ts';
 import type { Services } from '../services.ts';
-import { findOwnPayout, payoutByKey, payoutView, payoutsOf } from './payouts.ts';
+import { findOwnPayout, payoutByKey, payoutsOf, payoutView } from './payouts.ts';
 import { onTransferNews } from './processing.ts';
 import { requestPayout } from './request.ts';
 

@@ -1,4 +1,4 @@
-import { type NotificationKind, type PayoutStatus, cents, stepsAfter } from '@tiptrack/core';
+import { cents, type NotificationKind, type PayoutStatus, stepsAfter } from '@tiptrack/core';
 
 import { announce } from '../../notifications/announce.ts';
 import { notify } from '../../notifications/notify.ts';

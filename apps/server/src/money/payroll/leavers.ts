@@ -9,7 +9,7 @@ import type { StaffMember } from '../../workplaces/staff.ts';
 import { lockWorkplace, todayAt } from '../../workplaces/workplaces.ts';
 import { lockBalances } from '../locks.ts';
 import { openPeriodOf, positionOf } from '../position.ts';
-import { type Services, isTestMoney } from '../services.ts';
+import { isTestMoney, type Services } from '../services.ts';
 import { finalStatementMail } from './manager-mail.ts';
 import { payrollItem } from './payroll.ts';
 import { writeStatements } from './statements.ts';

@@ -1,11 +1,11 @@
-import { type Cents, type LocalDate, formatDecimal, formatMoney, sumOf } from '@tiptrack/core';
+import { type Cents, formatDecimal, formatMoney, type LocalDate, sumOf } from '@tiptrack/core';
 
 import { toCsv } from '../../platform/csv.ts';
 import type { Mail } from '../../platform/mail.ts';
 import type { Period } from '../../workplaces/periods.ts';
 import type { Workplace } from '../../workplaces/workplaces.ts';
 import type { ManagersPayout } from '../payouts/payouts.ts';
-import { type Payroll, type PayrollItem, payrollCsv, payrollRemarks, testWarning } from './payroll.ts';
+import { type Payroll, payrollCsv, type PayrollItem, payrollRemarks, testWarning } from './payroll.ts';
 
 interface Letter {
   subject: string;

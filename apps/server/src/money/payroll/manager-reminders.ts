@@ -1,10 +1,10 @@
-import { type LocalDate, addDays, earlierOf } from '@tiptrack/core';
+import { addDays, earlierOf, type LocalDate } from '@tiptrack/core';
 
 import { dayMs, hourMs, later } from '../../platform/clock.ts';
 import { inTransaction } from '../../platform/context.ts';
 import { type Mail, sendMail } from '../../platform/mail.ts';
-import { type Period, ensurePeriodsThrough, unsettledPeriodsOf } from '../../workplaces/periods.ts';
-import { type Workplace, forEachWorkplace, todayAt } from '../../workplaces/workplaces.ts';
+import { ensurePeriodsThrough, type Period, unsettledPeriodsOf } from '../../workplaces/periods.ts';
+import { forEachWorkplace, todayAt, type Workplace } from '../../workplaces/workplaces.ts';
 import { payoutsForManagers } from '../payouts/payouts.ts';
 import type { Services } from '../services.ts';
 import { cutoffWarningMail, dailyPayoutsMail } from './manager-mail.ts';

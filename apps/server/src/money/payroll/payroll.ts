@@ -1,10 +1,10 @@
-import { StatementFigures, formatDecimal } from '@tiptrack/core';
+import { formatDecimal, StatementFigures } from '@tiptrack/core';
 import * as v from 'valibot';
 
 import { toCsv } from '../../platform/csv.ts';
 import type { Period } from '../../workplaces/periods.ts';
 import { type StaffMember, staffOf } from '../../workplaces/staff.ts';
-import { type Services, isTestMoney } from '../services.ts';
+import { isTestMoney, type Services } from '../services.ts';
 import { draftStatements } from './statements.ts';
 
 export function payrollItem({ employeeRef, payrollId, displayName }: StaffMember, figures: StatementFigures) {

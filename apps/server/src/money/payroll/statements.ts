@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { type LocalDate, type StatementFigures, cents, projectStatements } from '@tiptrack/core';
+import { cents, type LocalDate, projectStatements, type StatementFigures } from '@tiptrack/core';
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context.ts';
 import { anyOf, insertRows } from '../../platform/database/sql.ts';
 import type { Period } from '../../workplaces/periods.ts';
 import { positionsAt } from '../position.ts';
-import { type Services, isTestMoney } from '../services.ts';
+import { isTestMoney, type Services } from '../services.ts';
 
 export interface Draft extends StatementFigures {
   employmentId: string;

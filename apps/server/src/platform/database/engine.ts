@@ -10,7 +10,7 @@ export interface Engine {
   db: Db;
   forJobs: ConstructorOptions;
   /** `onGap` is called after a lost connection is back, since messages may have been missed. */
-  listen(channel: string, onMessage: (payload: string) => void, onGap?: () => void): Promise<void>;
+  listen: (channel: string, onMessage: (payload: string) => void, onGap?: () => void) => Promise<void>;
   maintain(): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { Migrator } from 'kysely/migration';
 
-import { OperatorError, messageOf } from '../errors.ts';
+import { messageOf, OperatorError } from '../errors.ts';
 import type { Keys } from '../keys.ts';
 import type { Db } from './engine.ts';
 import { firstSchema } from './migrations/0001-first-schema.ts';

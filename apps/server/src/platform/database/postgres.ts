@@ -4,7 +4,7 @@ import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 
 import type { Log } from '../log.ts';
-import { type Engine, createDb, typeParsers } from './engine.ts';
+import { createDb, type Engine, typeParsers } from './engine.ts';
 import { statementNameOf } from './prepared.ts';
 
 const reconnectDelayMs = 1000;

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import rateLimit from '@fastify/rate-limit';
-import { type FastifyBaseLogger, LogController, fastify } from 'fastify';
+import { fastify, LogController } from 'fastify';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 
 import type { Context } from '../context.ts';
-import { Refusal, describeIssues } from '../errors.ts';
+import { describeIssues, Refusal } from '../errors.ts';
 import type { Api } from './api.ts';
 import { describeRoutes } from './openapi.ts';
 import { sendProblem } from './problems.ts';
@@ -57,7 +57,7 @@ async function limitWrites(api: Api): Promise<void> {
 
 export async function createApi({ config, log, db }: Context): Promise<Api> {
   const api: Api = fastify({
-    loggerInstance: log as FastifyBaseLogger,
+    loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: maxBodyBytes,

@@ -28,9 +28,12 @@ export async function describeRoutes(api: Api): Promise<void> {
       info: { title: 'Tiptrack', version: '1' },
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
     },
-    transform: ({ schema = {}, url, route }) => ({
+    transform: ({ schema, url, route }) => ({
       url,
-      schema: { ...mapValues(schema, describePart), security: route.config?.public ? [] : [{ accessToken: [] }] },
+      schema: {
+        ...mapValues({ ...schema }, describePart),
+        security: route.config?.public ? [] : [{ accessToken: [] }],
+      },
     }),
   });
   api.get('/openapi.json', { config: { public: true }, schema: { summary: 'This document' } }, () => api.swagger());

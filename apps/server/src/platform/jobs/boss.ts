@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { PgBoss, fromKysely } from 'pg-boss';
+import { fromKysely, PgBoss } from 'pg-boss';
 
 import type { Engine } from '../database/engine.ts';
 import type { Log } from '../log.ts';
-import { type JobHandlers, type JobName, type Jobs, jobNames, queues } from './jobs.ts';
+import { type JobHandlers, type JobName, jobNames, type Jobs, queues } from './jobs.ts';
 import { type Pump, startPump } from './pump.ts';
 
 const wakeChannel = 'jobs';

@@ -41,7 +41,9 @@ export function rulesOf(pool: Pool, priority: number, names: { roles: Named[]; d
   const namesOf = (some: { name: string }[]) => [...new Set(some.map(({ name }) => name))];
 
   const [givers, receivers] = [stakeholders('CONTRIBUTION'), stakeholders('DISTRIBUTION')];
-  const shares = receivers.flatMap(({ name, stake_amount }) => (stake_amount === null ? [] : [[name, stake_amount]]));
+  const shares = receivers.flatMap(({ name, stake_amount }) =>
+    stake_amount === null ? [] : [[name, stake_amount] as const],
+  );
   const rule: FeedRuleInput = {
     id: pool.uuid,
     type: 'pool',
