@@ -52,7 +52,7 @@ test('a payout racing a cut-off lands on exactly one side of it', async () => {
   await world.shifts({ date: lastWeek, cardTips: 40_000 }, { cardTips: 1000 });
   const card = (await ana.card()).id;
 
-  let settling;
+  let settling: Promise<{ items }>;
   const answers = await race(4, ana, async (client, lane) => {
     const statuses = [];
     for (let turn = 0; turn < 60; turn++) {

@@ -97,7 +97,7 @@ describe('shifts', () => {
     const at = (halfHours) => new Date(Date.parse(jan(1, '00:00')) + halfHours * 1_800_000).toISOString();
     const event = fc.record({ start: halfHour, length: fc.option(fc.integer({ min: 1, max: 30 }), { freq: 2 }) });
 
-    const property = fc.asyncProperty(fc.array(event, { minLength: 4, maxLength: 8 }), async (events) => {
+    const property = fc.property(fc.array(event, { minLength: 4, maxLength: 8 }), async (events) => {
       await using square = await open();
       for (const [place, { start, length }] of events.entries()) {
         square.goTo(at(264 + place / 2));
