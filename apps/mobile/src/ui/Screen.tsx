@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
   RefreshControl,
@@ -10,6 +9,7 @@ import {
 } from 'react-native';
 
 import { haptics } from '../platform/haptics';
+import { LongList } from './LongList';
 import type { ScreenQuery } from './QueryState';
 import { pageColumn, ScreenFrame, type ScreenFrameProps, useBottomInset } from './ScreenFrame';
 import { Stack } from './Stack';
@@ -56,7 +56,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
   const bottom = useBottomInset();
   return (
     <ScreenFrame {...frame}>
-      <LegendList
+      <LongList
         {...scrolling}
         data={items}
         keyExtractor={keyOf}

@@ -41,4 +41,3 @@ export { default as LifeBuoyIcon } from 'lucide-react-native/icons/life-buoy';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
 export { default as MonitorSmartphoneIcon } from 'lucide-react-native/icons/monitor-smartphone';
-export { default as UserRoundIcon } from 'lucide-react-native/icons/user-round';
