@@ -32,6 +32,8 @@ import { chooseProcessor } from './processors/index.ts';
 import { createLocalProcessor } from './processors/local.ts';
 import type { PayoutProcessor } from './processors/processor.ts';
 import { addProfileRoutes } from './profile/routes.ts';
+import { addInsightRoutes, addTaxRoutes } from './reports/routes.ts';
+import { remindOfTaxReports } from './reports/tax/reminder.ts';
 import { addShiftRoutes } from './shifts/routes.ts';
 import { addWebhookRoutes } from './sync/routes.ts';
 import { pullShiftsJob, syncAll, syncJob } from './sync/sync.ts';
@@ -70,6 +72,8 @@ async function buildApi(services: Services): Promise<Api> {
   addBalanceRoutes(api, services);
   addDestinationRoutes(api, services);
   addPayoutRoutes(api, services);
+  addInsightRoutes(api, services);
+  addTaxRoutes(api, services);
   addWebhookRoutes(api, services);
   return api;
 }
@@ -91,7 +95,7 @@ function jobHandlers(services: Services, engine: Engine): JobHandlers {
     'check-overdue-payouts': () => checkOverduePayouts(services),
     'announce-news': () => forEachWorkplace(services, ({ id }) => announceNews(services, id)),
     'mail-managers': () => mailManagers(services),
-    'remind-of-tax-reports': () => Promise.resolve(),
+    'remind-of-tax-reports': () => remindOfTaxReports(services),
     'forget-expired': () => Promise.all([forgetExpired(services), forgetOldNews(services)]),
     'maintain-database': () => engine.maintain(),
   };
