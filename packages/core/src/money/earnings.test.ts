@@ -90,6 +90,8 @@ test.each([
 
 test("a shift first seen after a coworker's cash edit has all its receipts wait", () => {
   expect(withheldReceipts(undefined, shift({ card: 5000, poolIn: 700, shareIn: 300 }), 'cash')).toBe(1000);
+  const partlyFromDrawer = (paidFromDrawer) => ({ ...shift({ card: 5000, poolIn: 700 }), paidFromDrawer });
+  expect([5000, 5700].map((paid) => withheldReceipts(undefined, partlyFromDrawer(paid), 'cash'))).toEqual([700, 0]);
 });
 
 test("a teammate send moves take-home from the sender's to the recipient's", () => {

@@ -59,6 +59,11 @@ export function withheldReceipts(
   if (receiptsComeInCash && after.paidFromDrawer === null) return ZERO;
 
   const receipts = sumOfKinds(after.lines, 'poolIn', 'shareIn');
+  if (!before && after.paidFromDrawer !== null) {
+    // Nothing says which lines the drawer paid, so whatever is left may be the receipts.
+    return cents(Math.max(0, Math.min(receipts, shiftFigures(after, paidOnShift).advanceable)));
+  }
+
   const rise = receipts - sumOfKinds(before?.lines ?? [], 'poolIn', 'shareIn');
   const risePaidInCash = Math.max(0, fromDrawer(after, paidOnShift) - (before ? fromDrawer(before, paidOnShift) : 0));
   const risePaidByPayroll = rise > 0 ? Math.max(0, rise - risePaidInCash) : rise;

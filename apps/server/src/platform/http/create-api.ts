@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import rateLimit from '@fastify/rate-limit';
-import { fastify, LogController } from 'fastify';
+import { fastify, type FastifyBaseLogger, LogController } from 'fastify';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 
@@ -56,8 +56,9 @@ async function limitWrites(api: Api): Promise<void> {
 }
 
 export async function createApi({ config, log, db }: Context): Promise<Api> {
+  const loggerInstance: FastifyBaseLogger = log;
   const api: Api = fastify({
-    loggerInstance: log,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: maxBodyBytes,

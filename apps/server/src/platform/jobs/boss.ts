@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { fromKysely, PgBoss } from 'pg-boss';
 
 import type { Engine } from '../database/engine.ts';
+import { markHot } from '../database/prepared.ts';
 import type { Log } from '../log.ts';
 import { type JobHandlers, type JobName, jobNames, type Jobs, queues } from './jobs.ts';
 import { type Pump, startPump } from './pump.ts';
@@ -49,7 +50,8 @@ export async function startJobs(engine: Engine, log: Log, { worker }: { worker: 
         ...(collapses && { singletonKey: JSON.stringify(data) }),
         ...(delayMs > 0 && { startAfter: delayMs / 1000 }),
       }));
-      await boss.insert(name, rows, { db: fromKysely(db) });
+      const executeSql = (text: string, values?: unknown[]) => fromKysely(db).executeSql(markHot(text), values);
+      await boss.insert(name, rows, { db: { executeSql } });
       if (urgent) await sql`select pg_notify(${wakeChannel}, ${name})`.execute(db);
     },
 
