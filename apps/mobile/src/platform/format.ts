@@ -32,6 +32,7 @@ export function createFormat(locale: Locale, timeZone: string | undefined) {
   return {
     day,
     range,
+    month: ofDates({ month: 'long' }),
     weekday: ofDates({ weekday: 'short' }),
     weekdayAndDay: ofDates({ weekday: 'short', ...monthAndDay }),
     time: ofInstants(clock),

@@ -22,6 +22,8 @@ export const hasCode = (error: unknown, code: string) => error instanceof ApiErr
 /** The schema of an answer whose body does not matter. */
 export const NoContent = v.unknown();
 
+export const FileContent = v.instance(ArrayBuffer);
+
 const client = axios.create({ baseURL: serverAddress, timeout: 15_000, transitional: { clarifyTimeoutError: true } });
 
 /** One request, with no sign-in. It gives what the schema allows, or throws an ApiError. */
@@ -35,7 +37,11 @@ export async function send<Schema extends v.GenericSchema>(schema: Schema, reque
 function toApiError(error: unknown) {
   if (!isAxiosError(error)) return error;
   if (!error.response) return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
-  const problem = v.safeParse(Problem, error.response.data);
+  const body: unknown = error.response.data;
+  // A request for a file gets its refusal as bytes too.
+  const problem = v.is(FileContent, body)
+    ? v.safeParse(v.pipe(v.string(), v.parseJson(), Problem), new TextDecoder().decode(body))
+    : v.safeParse(Problem, body);
   // Without a problem document it is a proxy or a Wi-Fi portal that answered.
   return new ApiError(problem.success ? problem.output.code : 'unavailable', error.response.status);
 }

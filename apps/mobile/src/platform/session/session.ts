@@ -4,6 +4,7 @@ import { create } from 'zustand';
 
 import { ApiError, hasCode, send } from '../http';
 import { openCache } from '../query-client';
+import { forgetSharedFiles } from '../share-file';
 import { openUserStorage, userValue, wipeUserStorage } from '../storage';
 import { vault } from './vault';
 
@@ -43,7 +44,7 @@ async function close(expired: boolean) {
   current = undefined;
   useSession.setState({ status: 'signedOut', expired }, true);
   closing?.closeCache();
-  await Promise.allSettled([wipeUserStorage(), vault.clear()]);
+  await Promise.allSettled([wipeUserStorage(), vault.clear(), Promise.resolve().then(forgetSharedFiles)]);
 }
 
 /** It throws, and deletes nothing, while the keychain cannot be read. */
