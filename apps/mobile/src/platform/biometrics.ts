@@ -1,4 +1,4 @@
-import { SecurityLevel, authenticateAsync, cancelAuthenticate, getEnrolledLevelAsync } from 'expo-local-authentication';
+import { authenticateAsync, cancelAuthenticate, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { Platform } from 'react-native';
 
 /** The best way this device has of telling who holds it. With no screen lock, that is the account's password. */

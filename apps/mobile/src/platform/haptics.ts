@@ -1,4 +1,4 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
 /** Not every phone can vibrate, and nothing depends on it. */
 const play = (feedback: Promise<void>) => void feedback.catch(() => {});

@@ -1,5 +1,4 @@
 import type { Notification } from '@tiptrack/core';
-import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -34,7 +33,7 @@ export const notifier = {
   },
 
   async pushToken(): Promise<string | null> {
-    return (await Notifications.getExpoPushTokenAsync({ projectId: Constants.easConfig?.projectId })).data;
+    return (await Notifications.getExpoPushTokenAsync()).data;
   },
 
   async show({ title, body, ...data }: Notification) {

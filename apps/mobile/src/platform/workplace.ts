@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { useSavedValue, userValue } from './storage';
+import { userValue, useSavedValue } from './storage';
 
 const selected = userValue('workplace', v.string());
 

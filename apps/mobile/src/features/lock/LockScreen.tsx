@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { askDevice } from '../../platform/biometrics';
 import { useForeground } from '../../platform/connection';
@@ -42,12 +42,13 @@ function DeviceLock({ hasBiometrics, onUnlock }: { hasBiometrics: boolean; onUnl
 
   // Once, as soon as the app is on screen.
   const foreground = useForeground();
-  const [wasSeen, setWasSeen] = useState(foreground);
-  if (foreground && !wasSeen) setWasSeen(true);
+  const hasAsked = useRef(false);
   const askFirst = useEffectEvent(() => void ask(!hasBiometrics));
   useEffect(() => {
-    if (wasSeen) askFirst();
-  }, [wasSeen]);
+    if (!foreground || hasAsked.current) return;
+    hasAsked.current = true;
+    askFirst();
+  }, [foreground]);
 
   const message = failures === 0 ? undefined : t(hasBiometrics && !offersBiometrics ? 'tooManyFailures' : 'failed');
   return (

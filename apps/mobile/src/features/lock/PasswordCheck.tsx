@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { NoContent, api } from '../../platform/api';
+import { api, NoContent } from '../../platform/api';
 import { useProblemText } from '../../platform/problems';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Stack';

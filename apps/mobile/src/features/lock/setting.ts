@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import * as v from 'valibot';
 
-import { type Proof, bestProof } from '../../platform/biometrics';
-import { useSavedValue, userValue } from '../../platform/storage';
+import { bestProof, type Proof } from '../../platform/biometrics';
+import { userValue, useSavedValue } from '../../platform/storage';
 import { useUpdateUser } from '../launch/queries';
 
 const lockChoice = userValue('lock', v.boolean());
