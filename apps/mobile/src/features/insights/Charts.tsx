@@ -34,7 +34,7 @@ function Measures({ named, narrow }: { named: [string, Measure | null][]; narrow
       key: name,
       value,
       figure: narrow ? figure : exact,
-      label: `${name}\n${narrow ? count : t('shifts', { count })}`,
+      label: `${name}\n${narrow ? `(${count})` : t('shifts', { count })}`,
       description: `${name}: ${measure ? `${exact}, ${t('shifts', { count })}` : t('none')}`,
     };
   });

@@ -80,8 +80,8 @@ export function DueReports({ today }: { today: LocalDate }) {
         .map((job) => (
           <Notice
             key={job.id}
-            message={t('dueNow', { month: format.month(start), day: format.day(dueOn) })}
-            action={{ label: t('open', { name: job.name }), onPress: () => setChosen(job) }}
+            message={t('dueNow', { name: job.name, month: format.month(start), day: format.day(dueOn) })}
+            action={{ label: t('open'), onPress: () => setChosen(job) }}
           />
         ))}
       {chosen && <MonthSheet job={chosen} start={start} onClose={() => setChosen(undefined)} />}

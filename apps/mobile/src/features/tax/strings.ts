@@ -41,8 +41,8 @@ export const useTaxStrings = defineStrings('tax', {
     due: 'Due {{day}}',
     under: 'Under {{amount}}: no report needed',
     running: 'So far. The month hasn’t ended.',
-    dueNow: 'Your report for {{month}} is due {{day}}.',
-    open: 'Open {{name}}',
+    dueNow: 'Your {{month}} report to {{name}} is due {{day}}, unless you declared these tips at work.',
+    open: 'Get the report',
     blanks: 'Add your Social Security number and signature on paper. Tips you declared at work are already reported.',
     details: 'Your details',
     reminder: 'Remind me each month',
@@ -92,8 +92,9 @@ export const useTaxStrings = defineStrings('tax', {
     due: 'Vence el {{day}}',
     under: 'Menos de {{amount}}: no hace falta informe',
     running: 'Hasta ahora. El mes no ha terminado.',
-    dueNow: 'Tu informe de {{month}} vence el {{day}}.',
-    open: 'Abrir {{name}}',
+    dueNow:
+      'Tu informe de {{month}} para {{name}} vence el {{day}}, salvo que ya declararas estas propinas en el trabajo.',
+    open: 'Obtener el informe',
     blanks:
       'Añade tu número de Seguro Social y tu firma en papel. Las propinas que declaraste en el trabajo ya están informadas.',
     details: 'Tus datos',
