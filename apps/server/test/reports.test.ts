@@ -30,7 +30,7 @@ test("the year's total is the sum of its shifts, months, jobs and exported rows"
   const ana = await world.signUp('ana');
   let earlier = [];
 
-  const property = fc.asyncProperty(fc.array(anyShift, { minLength: 15, maxLength: 40 }), async (shifts) => {
+  const property = fc.property(fc.array(anyShift, { minLength: 15, maxLength: 40 }), async (shifts) => {
     const records = shifts.map(({ day, ...shift }, index) => ({
       ...shift,
       shiftId: `s${index}`,

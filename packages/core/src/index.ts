@@ -21,5 +21,6 @@ export * from './money/payouts.ts';
 export * from './money/position.ts';
 export * from './money/statements.ts';
 export * from './tax/deduction.ts';
+export * from './tax/figure-words.ts';
 export * from './tax/monthly-report.ts';
 export * from './tax/tip-figures.ts';

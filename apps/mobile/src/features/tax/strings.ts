@@ -1,3 +1,5 @@
+import { tipFigureWords } from '@tiptrack/core';
+
 import { defineStrings } from '../../platform/i18n';
 
 export const useTaxStrings = defineStrings('tax', {
@@ -12,18 +14,7 @@ export const useTaxStrings = defineStrings('tax', {
     left: 'You no longer work here',
     sum: 'How it adds up',
     apart: 'Not counted as tips',
-    figure: {
-      cash: 'Cash tips',
-      card: 'Card tips',
-      received: 'From pools and tip-outs',
-      paidOut: 'Paid to pools and tip-outs',
-      cardFees: 'Card fees',
-      adjustments: 'Adjustments',
-      tips: 'Net tips',
-      serviceCharges: 'Service charges',
-      teammateIn: 'From teammates',
-      teammateOut: 'Sent to teammates',
-    },
+    figure: tipFigureWords.en,
     whyApart: 'Service charges are wages. How money sent between teammates is taxed isn’t settled.',
     w2: 'An estimate to compare with your W-2.',
     codeTP: 'An estimate to compare with box 12, code TP, of your W-2.',
@@ -63,18 +54,7 @@ export const useTaxStrings = defineStrings('tax', {
     left: 'Ya no trabajas aquí',
     sum: 'Cómo se suma',
     apart: 'No cuenta como propina',
-    figure: {
-      cash: 'En efectivo',
-      card: 'Con tarjeta',
-      received: 'De fondos y repartos',
-      paidOut: 'A fondos y repartos',
-      cardFees: 'Comisión de tarjeta',
-      adjustments: 'Ajustes',
-      tips: 'Propinas netas',
-      serviceCharges: 'Cargos por servicio',
-      teammateIn: 'De colegas',
-      teammateOut: 'Enviado a colegas',
-    },
+    figure: tipFigureWords.es,
     whyApart: 'Los cargos por servicio son salario. El trato fiscal de los envíos entre colegas no está definido.',
     w2: 'Un cálculo para comparar con tu W-2.',
     codeTP: 'Un cálculo para comparar con la casilla 12, código TP, de tu W-2.',
