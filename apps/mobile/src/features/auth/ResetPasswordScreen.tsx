@@ -7,7 +7,7 @@ import type * as v from 'valibot';
 import { startSession } from '../../platform/session/session';
 import { goBack } from '../../ui/ScreenFrame';
 import { AccountField } from './AccountField';
-import { CodeStep, Step, post, useMailCode } from './steps';
+import { CodeStep, post, Step, useMailCode } from './steps';
 import { useAuthStrings } from './strings';
 
 const url = '/auth/reset';

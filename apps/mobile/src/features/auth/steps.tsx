@@ -1,12 +1,12 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { type UseMutationResult, useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { CodeRequest } from '@tiptrack/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import type * as v from 'valibot';
 
 import { haptics } from '../../platform/haptics';
-import { NoContent, hasCode, send } from '../../platform/http';
+import { hasCode, NoContent, send } from '../../platform/http';
 import { useProblemText } from '../../platform/problems';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

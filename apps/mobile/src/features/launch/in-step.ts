@@ -1,4 +1,4 @@
-import { type User, type Workplace, addDays, businessDayOf, startOfBusinessDay } from '@tiptrack/core';
+import { addDays, businessDayOf, startOfBusinessDay, type User, type Workplace } from '@tiptrack/core';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useOnline } from '../../platform/connection';

@@ -9,7 +9,7 @@ import { selectWorkplace, useWorkplaceId } from '../../platform/workplace';
 import { useUser } from '../launch/queries';
 import { Banner } from './Banner';
 import { useUnread } from './queries';
-import { Target, pathOf } from './target';
+import { pathOf, Target } from './target';
 import { usePushToken, useTray, useTrayPermission } from './tray';
 
 /** Shows what is unread, in the tray or else in a banner. It is read once it is tapped, or its screen is looked at. */

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { Notification, listOf } from '@tiptrack/core';
+import { listOf, Notification } from '@tiptrack/core';
 import { useMemo, useState } from 'react';
 
-import { NoContent, api } from '../../platform/api';
+import { api, NoContent } from '../../platform/api';
 import { notifier } from '../../platform/notifier';
 
 /** Of all workplaces, oldest first. One that is read goes at once, and comes back at the next launch if the server was not told. */

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { PasswordRequest } from '@tiptrack/core';
 import { useForm } from 'react-hook-form';
 
-import { NoContent, api } from '../../platform/api';
+import { api, NoContent } from '../../platform/api';
 import { useProblemText } from '../../platform/problems';
 import { signOut } from '../../platform/session/session';
 import { Button } from '../../ui/Button';

@@ -2,7 +2,7 @@ import { HelpRequest, limits } from '@tiptrack/core';
 import { useState } from 'react';
 import * as v from 'valibot';
 
-import { NoContent, api } from '../../platform/api';
+import { api, NoContent } from '../../platform/api';
 import { Form, useChange } from '../../ui/Form';
 import { TextField } from '../../ui/TextField';
 import { useUser } from '../launch/queries';

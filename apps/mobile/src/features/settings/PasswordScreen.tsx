@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { ChangePasswordRequest } from '@tiptrack/core';
 import { useForm } from 'react-hook-form';
 
-import { NoContent, api } from '../../platform/api';
+import { api, NoContent } from '../../platform/api';
 import { Form, useChange } from '../../ui/Form';
 import { AccountField } from '../auth/AccountField';
 import { setDone } from './done';

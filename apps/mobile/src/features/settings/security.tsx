@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { NoContent, api } from '../../platform/api';
+import { api, NoContent } from '../../platform/api';
 import { useOnline } from '../../platform/connection';
 import { useProblemText } from '../../platform/problems';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
