@@ -147,9 +147,16 @@ export async function voidMissing(
     .where((eb) => eb.between('date', start, end))
     .where('state', '!=', 'voided')
     .execute();
-  const missing = stored
-    .filter(({ shiftId }) => !present.has(shiftId))
-    .map((shift) => v.parse(ShiftRecord, { ...shift, cardTips: 0, cashTips: 0, status: 'voided' }));
-  for (const batch of batchesOf(missing)) await applyRecords(context, workplaceId, batch);
+  const missing = stored.filter(({ shiftId }) => !present.has(shiftId));
+  await voidShifts(context, workplaceId, missing);
   return missing.length;
+}
+
+export async function voidShifts(
+  context: Context,
+  workplaceId: string,
+  shifts: readonly Pick<ShiftRecord, 'shiftId' | 'employeeRef' | 'date' | 'role' | 'hours'>[],
+): Promise<void> {
+  const records = shifts.map((shift) => v.parse(ShiftRecord, { ...shift, cardTips: 0, cashTips: 0, status: 'voided' }));
+  for (const batch of batchesOf(records)) await applyRecords(context, workplaceId, batch);
 }

@@ -9,6 +9,7 @@ import { minuteMs } from '../platform/clock.ts';
 import { messageOf, OperatorError } from '../platform/errors.ts';
 import { enqueue } from '../platform/jobs/jobs.ts';
 import { workplaceById } from '../workplaces/workplaces.ts';
+import { importFolder } from './import-folder.ts';
 import { leaseMs, withLease } from './lease.ts';
 import { type Pull, pullRules, pullShifts, pullStaff, type Tally } from './pull.ts';
 import { tipSystemOf } from './tip-system-of.ts';
@@ -53,6 +54,7 @@ async function syncEverything(services: Services, pull: Pull): Promise<Synced> {
     attempt(pullRules(services, pull)),
   ]);
   await attempt(pullShifts(services, pull));
+  await attempt(importFolder(services, pull));
   if (failures.length > 0) throw failures[0];
 
   await services.db

@@ -39,7 +39,7 @@ export interface Tables {
   cashEdits: CashEdits;
   questions: Questions;
   setAside: SetAside;
-  importedFiles: { workplaceId: string; name: string; digest: string; problem: string | null; at: Date };
+  importedFiles: { workplaceId: string; name: string; digest: string; at: Date };
   destinations: Destinations;
   payouts: Payouts;
   statements: Statements;

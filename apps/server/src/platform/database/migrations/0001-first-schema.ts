@@ -203,7 +203,6 @@ const shifts = [
     workplace_id uuid not null references workplaces,
     name text not null,
     digest text not null,
-    problem text,
     at timestamptz not null,
     primary key (workplace_id, name)
   )`,
