@@ -221,3 +221,13 @@ test('tips that fall after a payout show as a shortfall, with its cause', async 
     /Taken early−\$80\.00To come from later tips\+\$20\.00.*Available now\$0\.00/,
   );
 });
+
+test('the bank account screens are accessible', async ({ page, world, signIn }) => {
+  const ana = await signIn('ana');
+  const { body } = await ana.post('/destinations', { ...bank, accountNumber: '123456789' });
+  for (const screen of ['bank-accounts', `bank-accounts/${body.id}`]) {
+    await page.goto(`${world.url}/app/${screen}`);
+    await expect(page.getByText('Checking ••6789')).toBeVisible();
+    await expectAccessible(page);
+  }
+});
