@@ -6,6 +6,7 @@ import { applyRules } from '../workplaces/rules.ts';
 import { applyStaff } from '../workplaces/staff.ts';
 import { todayAt, type Workplace } from '../workplaces/workplaces.ts';
 import { applyRecords, batchesOf, recordsPerBatch, voidMissing } from './apply-records.ts';
+import { setAsideForDays, storedAt } from './covered-days.ts';
 import type { Lease } from './lease.ts';
 import {
   asWaiting,
@@ -58,7 +59,10 @@ function applyPage(outer: Context, pull: Pull, page: ShiftPage): Promise<void> {
 
   return inTransaction(outer, async (context) => {
     for (const batch of batchesOf(sound)) await applyBatch(context, pull, batch);
-    if (page.covers) tally.changed += await voidMissing(context, workplace.id, page.covers, ids);
+    if (page.covers) {
+      tally.changed += await voidMissing(context, workplace.id, page.covers, ids);
+      await setAsideForDays(context, workplace.id, page.covers, { problems: page.problems ?? [], present: ids });
+    }
     if (ids.size + bad.length > 0)
       await setAside(context, workplace.id, bad, { keys: [...ids].map((id) => `shift ${id}`) });
     await lease.saveCursor(context, page.cursor);
@@ -66,7 +70,8 @@ function applyPage(outer: Context, pull: Pull, page: ShiftPage): Promise<void> {
 }
 
 export async function pullShifts(context: Context, pull: Pull): Promise<void> {
-  for await (const page of pull.tipSystem.shifts(pull.lease.cursor)) await applyPage(context, pull, page);
+  const pages = pull.tipSystem.shifts(pull.lease.cursor, storedAt(context, pull.workplace));
+  for await (const page of pages) await applyPage(context, pull, page);
 }
 
 /** Also applies the shifts that were waiting for these people. */

@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 
-import type { Cents, DateRange, LocalDate } from '@tiptrack/core';
+import type { Cents, DateRange, LocalDate, PaidOnShift } from '@tiptrack/core';
 import type { WorkplaceSettings } from '@tiptrack/core/settings';
 
 /**
@@ -25,7 +25,7 @@ export interface TipSystem {
   /** Every rule, as `FeedRule`s. */
   rules(): Promise<unknown[]>;
   /** What changed since the cursor, or everything without one. */
-  shifts(cursor: string | null): AsyncIterable<ShiftPage>;
+  shifts(cursor: string | null, stored: Stored): AsyncIterable<ShiftPage>;
   finalizedThrough(): Promise<LocalDate | null>;
 
   putPayout?(id: string, payout: object): Promise<void>;
@@ -41,6 +41,27 @@ export interface ShiftPage {
   cursor: string | null;
   /** The page holds every shift of these dates, so a stored one that it lacks was deleted, and is voided. */
   covers?: DateRange;
+  /** With `covers`: they replace those that earlier pages told of these dates. */
+  problems?: DayProblem[];
+}
+
+/** Money that reaches no shift, or why a shift is held back, in words for the operator. */
+export interface DayProblem {
+  date: LocalDate;
+  problem: string;
+}
+
+/** What earlier pulls left, for a tip system that does not tell what it deleted or moved. Voided shifts are omitted. */
+export interface Stored {
+  datesOf(shiftIds: string[]): Promise<LocalDate[]>;
+  on(days: DateRange): Promise<StoredDays>;
+}
+
+export interface StoredDays {
+  /** A confirmed shift keeps its figures until a record brings confirmed ones. */
+  shifts: { shiftId: string; date: LocalDate; confirmed: boolean }[];
+  /** Past periods keep the terms that they were worked under. */
+  paidOnShift(date: LocalDate): PaidOnShift;
 }
 
 export interface CashEditOrder {

@@ -15,28 +15,49 @@ export const harborGrill = {
   managerEmail: 'office@example.com',
 };
 
-/** Starts an adapter against its fake at noon on Wednesday the 6th, and keeps shifts and cursor as the server would. */
+const isConfirmed = (shift) => shift?.status === 'closed' && shift.provisional === null;
+const isIn = ({ start, end }, date) => start <= date && date <= end;
+
+/** Keeps shifts, problems and the cursor as the server would. */
+function createStore(paidOnShift) {
+  const store = { cursor: null, shifts: {}, problems: [] };
+  const all = () => Object.values(store.shifts).map((shift) => ({ ...shift, confirmed: isConfirmed(shift) }));
+  const stored = {
+    datesOf: async (ids) => ids.flatMap((id) => store.shifts[id]?.date ?? []),
+    on: async (days) => ({ shifts: all().filter(({ date }) => isIn(days, date)), paidOnShift: () => paidOnShift }),
+  };
+
+  async function pull(system) {
+    for await (const { records, covers, cursor, problems = [] } of system.shifts(store.cursor, stored)) {
+      const shifts = Object.fromEntries(Object.entries(store.shifts).filter(([, { date }]) => !isIn(covers, date)));
+      for (const record of v.parse(v.array(ShiftRecord), records)) {
+        const before = store.shifts[record.shiftId];
+        shifts[record.shiftId] = isConfirmed(before) && !isConfirmed(record) ? { ...before, reopened: true } : record;
+      }
+      const kept = store.problems.filter(({ date }) => !isIn(covers, date));
+      Object.assign(store, { cursor, shifts, problems: [...kept, ...problems] });
+    }
+    return store.shifts;
+  }
+  return Object.assign(store, { pull });
+}
+
+/** Starts an adapter against its fake at noon on Wednesday the 6th. */
 export async function connect({ fake, Config, create }, { config = {}, settings = {} } = {}) {
-  let [now, cursor] = [new Date(jan(6, '12:00')), null];
+  let now = new Date(jan(6, '12:00'));
   const vendor = await fake(() => now);
   const context = { settings: v.parse(WorkplaceSettings, { ...harborGrill, ...settings }), now: () => now };
   const system = (changes = {}) => create(v.parse(Config, { ...vendor.config, ...config, ...changes }), context);
-  const shifts = {};
+  const store = createStore(context.settings.paidOnShift);
 
   return Object.assign(vendor, {
     system,
     goTo: (instant) => (now = new Date(instant)),
     declare: (shiftId, cashTips) => system().cashEdits.send({ shiftId, editId: 'edit', cashTips }),
     /** Every shift that is known after one more pull, by id. */
-    async pull(changes) {
-      for await (const { records, covers, cursor: next } of system(changes).shifts(cursor)) {
-        for (const { shiftId, date } of Object.values(shifts)) {
-          if (date >= covers.start && date <= covers.end) delete shifts[shiftId];
-        }
-        for (const record of v.parse(v.array(ShiftRecord), records)) shifts[record.shiftId] = record;
-        cursor = next;
-      }
-      return { ...shifts };
-    },
+    pull: (changes?) => store.pull(system(changes)),
+    /** What a first pull would give now. */
+    pullAfresh: (changes?) => createStore(context.settings.paidOnShift).pull(system(changes)),
+    problems: () => store.problems.map(({ date, problem }) => [date, problem].join(': ')),
   });
 }

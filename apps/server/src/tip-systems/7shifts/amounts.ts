@@ -1,25 +1,35 @@
-import { type Calculation, type Cents, cents, checkCalculation, type LineKind, sumOf } from '@tiptrack/core';
+import {
+  type Calculation,
+  type Cents,
+  cents,
+  checkCalculation,
+  type LineKind,
+  type PaidOnShift,
+  sumOf,
+} from '@tiptrack/core';
 
+import type { GratuityParts } from './gratuities.ts';
 import type { ReportRow } from './shapes.ts';
+import { onceAcrossPools, type Takings } from './takings.ts';
 
 /** From the worker's own figures, and only where they explain the amount. A share received has none to give. */
-function contributionArithmetic(rows: ReportRow[], amount: Cents): Calculation | null {
+function contributionArithmetic(rows: ReportRow[], amount: Cents, gaveGratuity: boolean): Calculation | null {
+  const tipsOf = (row: ReportRow) => cents(row.filtered_tips - (gaveGratuity ? row.auto_grat_tips : 0));
   const candidates = rows.flatMap((row) => [
-    ...row.tips_contribution_percent.map((percent) => ({ base: cents(row.filtered_tips), percent })),
+    ...row.tips_contribution_percent.map((percent) => ({ base: tipsOf(row), percent })),
     ...row.sales_contribution_percent.map((percent) => ({ base: cents(row.filtered_sales), percent })),
   ]);
   return candidates.find((candidate) => checkCalculation(amount, candidate).addsUp) ?? null;
 }
 
-function poolLines([ruleId, rows]: [string, ReportRow[]]) {
-  const given = sumOf(rows, (row) => -row.tip_in);
+function poolLines(ruleId: string, rows: ReportRow[], parts: GratuityParts) {
+  const given = sumOf(rows, (row) => parts.get(row)!.given);
+  const received = sumOf(rows, (row) => parts.get(row)!.received);
+  const poolOut = cents(given - sumOf(rows, (row) => row.tip_in));
   return [
-    line('poolOut', given, ruleId, contributionArithmetic(rows, given)),
-    line(
-      'poolIn',
-      sumOf(rows, (row) => row.tip_out),
-      ruleId,
-    ),
+    line('poolOut', poolOut, ruleId, contributionArithmetic(rows, poolOut, given !== 0)),
+    line('poolIn', sumOf(rows, (row) => row.tip_out) - received, ruleId),
+    line('serviceCharge', received - given, ruleId),
   ];
 }
 
@@ -27,29 +37,25 @@ function line(kind: LineKind, amount: number, ruleId: string | null = null, calc
   return { kind, amount, ruleId, calculation };
 }
 
-/** A shift's own takings repeat in each pool that it is in, so they are read once from `takings`, never summed. */
-export function amountsOf(rows: ReportRow[], takings: ReportRow[]) {
-  const once = (amountOf: (row: ReportRow) => number) => {
-    const stated = takings.map(amountOf).filter((amount) => amount !== 0);
-    return stated.length === 0 ? 0 : Math.max(...stated);
-  };
+export function amountsOf(takings: Takings, rows: ReportRow[], parts: GratuityParts, paidOnShift: PaidOnShift) {
   const byPool = Map.groupBy(
     rows.toSorted((a, b) => a.poolId.localeCompare(b.poolId)),
     (row) => row.poolId,
   );
   const lines = [
-    line(
-      'serviceCharge',
-      once((row) => row.auto_grat_tips),
-    ),
-    line('cardFee', -once((row) => Math.abs(row.cc_tips_withheld))),
-    ...[...byPool].flatMap(poolLines),
-  ];
+    line('serviceCharge', takings.gratuity),
+    line('cardFee', -takings.fee),
+    ...[...byPool].flatMap(([poolId, ofPool]) => poolLines(poolId, ofPool, parts)),
+  ].filter(({ amount }) => amount !== 0);
+
+  // Where pools change hands in cash, so does the gratuity in them.
+  const inCash =
+    paidOnShift === 'cashAndTipOuts' && lines.some(({ kind, ruleId }) => kind === 'serviceCharge' && ruleId);
   return {
-    cardTips: once((row) => row.cc_tips),
-    // The two may be the same money.
-    cashTips: once((row) => row.declared_tips) || once((row) => row.cash_tips),
-    sales: once((row) => row.net_sales) || null,
-    lines: lines.filter(({ amount }) => amount !== 0),
+    cardTips: takings.card,
+    cashTips: takings.cash,
+    lines,
+    paidFromDrawer: inCash ? sumOf(rows, (row) => row.tip_out - row.tip_in) : null,
+    sales: onceAcrossPools(rows, (row) => row.net_sales) || null,
   };
 }

@@ -7,7 +7,7 @@ import { accepting, createHttp, createReader } from '../http.ts';
 import { allPages } from '../time-clock/vendor.ts';
 import { TipSystemError } from '../tip-system.ts';
 import type { SevenShiftsConfig } from './config.ts';
-import { Identity, Named, Pool, Punch, Report, User } from './shapes.ts';
+import { Identity, Named, Pool, Punch, Report, User, WageReport } from './shapes.ts';
 
 const name = '7shifts';
 const read = createReader(name);
@@ -38,13 +38,14 @@ export function createSevenShiftsApi(config: SevenShiftsConfig, signal?: AbortSi
   const http = createHttp({ name, baseUrl: url, headers, signal, timeoutMs, pace: paceFor(token) });
   const here = { location_id: locationId };
 
-  const company = once(async () => {
-    if (config.companyId) return `/v2/company/${config.companyId}`;
+  const companyId = once(async () => {
+    if (config.companyId) return config.companyId;
     const { users } = read(dataOf(Identity), await http.get('/v2/whoami')).data;
     const ids = [...new Set(users.map((user) => user.company_id))];
-    if (ids.length === 1) return `/v2/company/${ids[0]}`;
+    if (ids.length === 1) return ids[0]!;
     throw new TipSystemError(`Set companyId. The 7shifts token reaches these companies: ${ids.join(', ') || 'none'}`);
   });
+  const company = async () => `/v2/company/${await companyId()}`;
 
   const all = <Item extends { id: number }>(path: string, item: v.GenericSchema<unknown, Item>, filter = {}) =>
     allPages(name, async (cursor) => {
@@ -72,6 +73,21 @@ export function createSevenShiftsApi(config: SevenShiftsConfig, signal?: AbortSi
       const path = `${await company()}/locations/${locationId}/tip_pool_detailed_report`;
       const answer = await http.get(path, { params, ...accepting(400, 422) });
       return answer.status === 200 ? read(dataOf(Report), answer).data : null;
+    },
+
+    async wages({ start, end }: DateRange) {
+      const params = { ...here, company_id: await companyId(), punches: true, from: start, to: end };
+      const answer = await http.get('/v2/reports/hours_and_wages', { params, ...accepting(403) });
+      if (answer.status === 403) {
+        throw new TipSystemError(
+          '7shifts refused its hours and wages report, which card tips are read from. It needs The Works plan or higher',
+        );
+      }
+      const report = read(WageReport, answer);
+      if (!report.show_tips || !report.tip_tracking_enabled) {
+        throw new TipSystemError('7shifts leaves tips out of its hours and wages report. Turn on tip tracking there');
+      }
+      return report.users.flatMap(({ weeks }) => weeks.flatMap(({ shifts }) => shifts));
     },
 
     async punch(id: string) {

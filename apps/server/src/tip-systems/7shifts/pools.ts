@@ -17,6 +17,9 @@ export function poolPeriodAround(date: LocalDate, pool: Pool | undefined): DateR
   return { start: dateOf(year, month, 1), end: dateOf(year, month + 1, 0) };
 }
 
+/** A pot that a manager types in, where other pools are fed by the register. */
+export const isTypedIn = (pool: Pool | undefined) => pool?.contribution_type === 'MANUAL_ENTRY';
+
 export const takesPartIn = (pool: Pool, punch: Punch) =>
   pool.enabled &&
   pool.tip_pool_stakeholders.some(({ role_id, department_id }) =>

@@ -3,7 +3,7 @@ import { addDays, type DateRange, eachDay, earlierOf, type LocalDate } from '@ti
 import { TipSystemError } from '../tip-system.ts';
 import type { SevenShiftsApi } from './api.ts';
 import { poolPeriodAround } from './pools.ts';
-import type { ReportRow } from './shapes.ts';
+import type { ReportRow, WageRow } from './shapes.ts';
 
 export interface PoolResults {
   rows: ReportRow[];
@@ -19,10 +19,12 @@ function spansOver({ start, end }: DateRange, spanAround: (day: LocalDate) => Da
   return spans;
 }
 
+const weeksOver = (days: DateRange) => spansOver(days, (day) => ({ start: day, end: addDays(day, 6) }));
+
 /** Someone with no tips and no sales can only receive. If such people give instead, we read the columns backwards. */
 function checkDirection(rows: ReportRow[]): void {
   const hoursOnly = rows.filter(
-    (row) => !(row.cc_tips || row.cash_tips || row.declared_tips || row.auto_grat_tips || row.net_sales),
+    (row) => row.user_id && !(row.cc_tips || row.cash_tips || row.declared_tips || row.auto_grat_tips || row.net_sales),
   );
   const giving = hoursOnly.filter((row) => row.tip_in > row.tip_out);
   const receiving = hoursOnly.filter((row) => row.tip_out > row.tip_in);
@@ -56,10 +58,20 @@ export async function readResults(api: SevenShiftsApi, days: DateRange): Promise
     else for (const day of eachDay(span.start, span.end)) await readSpan({ start: day, end: day });
   }
 
-  for (const week of spansOver(days, (day) => ({ start: day, end: addDays(day, 6) }))) await readSpan(week);
+  for (const week of weeksOver(days)) await readSpan(week);
   for (const pool of longPools) {
     for (const period of spansOver(days, (day) => poolPeriodAround(day, pool))) await readSpan(period, pool.uuid);
   }
   checkDirection(results.rows);
   return results;
+}
+
+/** Also by the week. A punch near the edge of one may be in two answers, and is kept once. */
+export async function readWages(api: SevenShiftsApi, days: DateRange): Promise<WageRow[]> {
+  const byStart = new Map<string, WageRow[]>();
+  const startOf = ({ user_id, date }: WageRow) => `${user_id} ${date.day} ${date.time}`;
+  for (const week of weeksOver(days)) {
+    for (const [start, rows] of Map.groupBy(await api.wages(week), startOf)) byStart.set(start, rows);
+  }
+  return [...byStart.values()].flat();
 }

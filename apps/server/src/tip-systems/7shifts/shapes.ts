@@ -66,11 +66,13 @@ export const Pool = v.object({
   contribution_type: v.string(),
   distribution_type: v.string(),
   tip_pool_stakeholders: v.array(Stakeholder),
+  tip_pool_contributions: v.array(v.object({ source: v.string() })),
   tip_pool_cadence_settings: v.nullish(Cadence, { cadence_type: 'DAILY' }),
 });
 export type Pool = v.InferOutput<typeof Pool>;
 
-const AssignedTips = v.object({
+/** Unassigned tips have the same fields, but for the person's. */
+const PoolTips = v.object({
   user_id: OptionalId,
   time_punch_id: OptionalId,
   role_name: Text,
@@ -96,15 +98,58 @@ export const Report = v.pipe(
     report_rows: v.array(
       v.object({
         date: LocalDate,
-        tip_pools: v.array(v.object({ tip_pool_uuid: v.string(), assigned_tips: v.array(AssignedTips) })),
+        tip_pools: v.array(
+          v.object({ tip_pool_uuid: v.string(), assigned_tips: v.array(PoolTips), unassigned_tips: list(PoolTips) }),
+        ),
       }),
     ),
   }),
   v.transform(({ report_rows }) =>
     report_rows.flatMap(({ date, tip_pools }) =>
-      tip_pools.flatMap((pool) => pool.assigned_tips.map((row) => ({ ...row, date, poolId: pool.tip_pool_uuid }))),
+      tip_pools.flatMap((pool) =>
+        [...pool.assigned_tips, ...pool.unassigned_tips].map((row) => ({ ...row, date, poolId: pool.tip_pool_uuid })),
+      ),
     ),
   ),
 );
 /** One person's part in one pool on one day. */
 export type ReportRow = v.InferOutput<typeof Report>[number];
+
+/** Alone among 7shifts's answers, the wage report is in dollars. */
+const Dollars = v.pipe(
+  v.nullish(v.number(), 0),
+  v.transform((dollars) => Math.round(dollars * 100)),
+  v.safeInteger(),
+);
+
+const WageRow = v.object({
+  user_id: v.number(),
+  /** When the punch began, on the location's clock. */
+  date: v.pipe(
+    v.string(),
+    v.transform((text) => ({ day: text.slice(0, 10), time: text.slice(11, 16) })),
+    v.object({ day: LocalDate, time: v.pipe(v.string(), v.isoTime()) }),
+  ),
+  total: v.object({
+    credit_card_tips: Dollars,
+    withheld_cc_amount: Dollars,
+    auto_gratuity: Dollars,
+    cash_tips: Dollars,
+    declared_tips: Dollars,
+    pos_declared_tips: Dollars,
+    /** From a register that does not tell cards from cash. */
+    total_payment_tips: Dollars,
+    tip_in: Dollars,
+    tip_out: Dollars,
+    /** By the formula that the employer has set. */
+    earned_tips: Dollars,
+  }),
+});
+export type WageRow = v.InferOutput<typeof WageRow>;
+export type Wages = WageRow['total'];
+
+export const WageReport = v.object({
+  show_tips: v.boolean(),
+  tip_tracking_enabled: v.boolean(),
+  users: v.array(v.object({ weeks: list(v.object({ shifts: list(WageRow) })) })),
+});

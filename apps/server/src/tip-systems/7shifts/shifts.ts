@@ -1,33 +1,22 @@
-import { businessDayOf, type DateRange, type LocalDate } from '@tiptrack/core';
+import { businessDayOf, cents, formatMoney, type LocalDate, sumOf } from '@tiptrack/core';
 import type { ShiftRecordInput } from '@tiptrack/core/feed';
 
-import { hoursWorked, unclockedShift } from '../time-clock/days.ts';
-import type { TipSystemContext } from '../tip-system.ts';
+import type { DaysRead } from '../time-clock/days.ts';
+import { hoursWorked, inDoubt, unclockedShift } from '../time-clock/shifts.ts';
+import type { DayProblem } from '../tip-system.ts';
 import { amountsOf } from './amounts.ts';
-import { poolPeriodAround, takesPartIn } from './pools.ts';
-import type { PoolResults } from './report.ts';
-import type { Named, Pool, Punch, ReportRow } from './shapes.ts';
+import { gratuityPartsOf } from './gratuities.ts';
+import { isTypedIn, poolPeriodAround, takesPartIn } from './pools.ts';
+import { daysOf, holds, nonCashIn, poolOf, type Reading } from './reading.ts';
+import type { Pool, Punch, ReportRow } from './shapes.ts';
+import { onceAcrossPools, type Person, type Takings, takingsOfPunch, takingsWithoutPunch } from './takings.ts';
 
-/** All that was read about some days. */
-export interface Reading extends PoolResults, Pick<TipSystemContext, 'settings'> {
-  punches: Punch[];
-  pools: Pool[];
-  roles: Named[];
-  approvesPunches: boolean;
-  now: Date;
+/** A shift before its amounts, which depend on the whole pool. */
+interface Draft {
+  record: Omit<ShiftRecordInput, 'cardTips' | 'cashTips'> & { date: LocalDate };
+  rows: ReportRow[];
+  takings: Takings;
 }
-
-/** The report may date a punch by the calendar instead of the business day. */
-export const calendarDayOf = (instant: Date, { timezone }: { timezone: string }) =>
-  businessDayOf(instant, { timezone, dayStartsAt: '00:00' });
-
-const holds = ({ start, end }: DateRange, date: LocalDate) => start <= date && date <= end;
-const poolOf = (row: ReportRow, { pools }: Reading) => pools.find((pool) => pool.uuid === row.poolId);
-const personDayOf = (row: ReportRow) => `${row.date} ${row.user_id}`;
-
-/** A pot that a manager types in may be made of the very tips that its rows show. */
-const takingsIn = (rows: ReportRow[], reading: Reading) =>
-  rows.filter((row) => poolOf(row, reading)?.contribution_type !== 'MANUAL_ENTRY');
 
 /** A pool runs until its last day is over and everyone who takes part has clocked out. */
 function isRunning(pool: Pool | undefined, date: LocalDate, { punches, settings, now }: Reading): boolean {
@@ -43,64 +32,101 @@ const anyRunning = (rows: ReportRow[], reading: Reading) =>
   rows.some((row) => isRunning(poolOf(row, reading), row.date, reading));
 
 /** Without its report a shift is told as open, so that it keeps whatever figures it last closed with. */
-function isUnreported(days: LocalDate[], poolIds: string[], { refused }: Reading): boolean {
+function isUnreported(days: LocalDate[], pools: Pool[], { refused }: Reading): boolean {
   return refused.some(
-    (span) => days.some((day) => holds(span, day)) && (!span.poolId || poolIds.includes(span.poolId)),
+    (span) => days.some((day) => holds(span, day)) && (!span.poolId || pools.some(({ uuid }) => uuid === span.poolId)),
   );
 }
 
-function punchRecord(punch: Punch, rows: ReportRow[], reading: Reading): ShiftRecordInput {
-  const { settings, now } = reading;
-  const date = businessDayOf(punch.clocked_in, settings);
+function punchDraft(punch: Punch, person: Person, reading: Reading): Draft {
+  const date = businessDayOf(punch.clocked_in, reading.settings);
+  const rows = person.rows.filter((row) => row.time_punch_id === punch.id);
   const pools = reading.pools.filter((pool) => takesPartIn(pool, punch));
-  const poolIds = pools.map((pool) => pool.uuid);
-  const unreported = isUnreported([date, calendarDayOf(punch.clocked_in, settings)], poolIds, reading);
+  const unreported = isUnreported(daysOf(punch, reading), pools, reading);
   const running = anyRunning(rows, reading) || pools.some((pool) => isRunning(pool, date, reading));
   const unapproved = reading.approvesPunches && !punch.approved;
   const unpaidBreaks = punch.breaks.filter((each) => !each.paid).map((each) => ({ start: each.in, end: each.out }));
-  const amounts = amountsOf(rows, takingsIn(rows, reading));
 
-  return {
-    ...amounts,
+  const record: Draft['record'] = {
     shiftId: String(punch.id),
     employeeRef: String(punch.user_id),
     date,
     role: reading.roles.find((role) => role.id === punch.role_id)?.name ?? rows[0]?.role_name ?? '',
-    hours: hoursWorked({ start: punch.clocked_in, end: punch.clocked_out }, unpaidBreaks, now),
-    cashTips: punch.editable_punch ? punch.tips : punch.tips || amounts.cashTips,
+    hours: hoursWorked({ start: punch.clocked_in, end: punch.clocked_out }, unpaidBreaks, reading.now),
     cashLocked: !punch.editable_punch,
     status: punch.clocked_out && !unreported ? 'closed' : 'open',
     provisional: running ? 'poolRunning' : unapproved || unreported ? 'awaitingApproval' : null,
   };
+  return { record, rows, takings: takingsOfPunch(punch, person, reading) };
 }
 
-/** One person's rows of one day that name no punch. `punched` are their rows of that day that do. */
-function unclockedRecord(rows: ReportRow[], punched: ReportRow[], reading: Reading): ShiftRecordInput {
+/** One person's rows of one day that name no punch. */
+function unclockedDraft(rows: ReportRow[], person: Person, reading: Reading): Draft {
   const { date, user_id, role_name, hours_worked } = rows[0]!;
-  // Takings that another pool shows by punch are counted there.
-  const own = rows.filter((row) => punched.length === 0 || punched.some(({ poolId }) => poolId === row.poolId));
-  const allPoolIds = reading.pools.map((pool) => pool.uuid);
-  return {
+  const record: Draft['record'] = {
     ...unclockedShift(date, String(user_id)),
-    ...amountsOf(rows, takingsIn(own, reading)),
     role: role_name,
-    hours: punched.length === 0 ? hours_worked : 0,
-    status: isUnreported([date], allPoolIds, reading) ? 'open' : 'closed',
+    hours: person.punches.some((punch) => daysOf(punch, reading).includes(date)) ? 0 : hours_worked,
+    status: isUnreported([date], reading.pools, reading) ? 'open' : 'closed',
     provisional: anyRunning(rows, reading) ? 'poolRunning' : null,
   };
+  return { record, rows, takings: takingsWithoutPunch(rows, person, reading) };
 }
 
-export function recordsFrom(reading: Reading): ShiftRecordInput[] {
-  const byPunch = Map.groupBy(reading.rows, (row) => row.time_punch_id || null);
-  const unpunched = (byPunch.get(null) ?? []).filter((row) => row.user_id);
-  const punched = Map.groupBy(
-    reading.rows.filter((row) => row.time_punch_id),
-    personDayOf,
-  );
+function draftsOf(person: Person, reading: Reading): Draft[] {
+  const unpunched = person.rows.filter((row) => !row.time_punch_id);
   return [
-    ...reading.punches.map((punch) => punchRecord(punch, byPunch.get(punch.id) ?? [], reading)),
-    ...[...Map.groupBy(unpunched, personDayOf)].map(([key, rows]) =>
-      unclockedRecord(rows, punched.get(key) ?? [], reading),
-    ),
+    ...person.punches.map((punch) => punchDraft(punch, person, reading)),
+    ...[...Map.groupBy(unpunched, (row) => row.date).values()].map((rows) => unclockedDraft(rows, person, reading)),
   ];
+}
+
+/** What the reports show for nobody, or for a punch that 7shifts does not list. */
+function ownerless(rows: ReportRow[], { wages }: Reading): DayProblem[] {
+  const left = [...Map.groupBy(rows, (row) => row.date)].map(([date, ofDay]) => ({
+    date,
+    amount:
+      onceAcrossPools(ofDay, (row) => nonCashIn(row) + row.cash_tips - Math.abs(row.cc_tips_withheld)) +
+      sumOf(ofDay, (row) => row.tip_out - row.tip_in),
+    source: 'the tip pool report',
+  }));
+  const strays = wages.strays.map((each) => ({ ...each, source: `the hours and wages report of user ${each.userId}` }));
+  return [...left, ...strays]
+    .filter(({ amount }) => amount > 0)
+    .map(({ date, amount, source }) => ({
+      date,
+      problem: `${formatMoney(cents(amount))} in ${source} belongs to no punch, and is on no statement`,
+    }));
+}
+
+export function shiftsFrom(reading: Reading): DaysRead {
+  const userOfPunch = new Map(reading.punches.map((punch) => [punch.id, punch.user_id]));
+  const ownerOf = (row: ReportRow) => (row.time_punch_id ? userOfPunch.get(row.time_punch_id) : row.user_id) || null;
+  const rowsByUser = Map.groupBy(reading.rows, ownerOf);
+  const punchesByUser = Map.groupBy(reading.punches, (punch): number | null => punch.user_id);
+  const drafts = [...new Set([...punchesByUser.keys(), ...rowsByUser.keys()])].flatMap((id) =>
+    id ? draftsOf({ punches: punchesByUser.get(id) ?? [], rows: rowsByUser.get(id) ?? [] }, reading) : [],
+  );
+
+  const typedIn = drafts.flatMap(({ rows, takings: { gratuityInPot } }) =>
+    gratuityInPot ? [[rows.find((row) => isTypedIn(poolOf(row, reading)))!, gratuityInPot] as const] : [],
+  );
+  const parts = gratuityPartsOf(reading, new Map(typedIn));
+  // Until a shift would move money, its reports may simply be behind.
+  const isHeld = ({ record, takings }: Draft) => takings.doubt && record.status === 'closed' && !record.provisional;
+
+  return {
+    records: drafts.map((draft) => ({
+      ...draft.record,
+      ...amountsOf(draft.takings, draft.rows, parts, reading.stored.paidOnShift(draft.record.date)),
+      ...(isHeld(draft) && { provisional: inDoubt }),
+    })),
+    problems: [
+      ...drafts.filter(isHeld).map(({ record, takings }) => ({
+        date: record.date,
+        problem: `Shift ${record.shiftId} of user ${record.employeeRef} is held back, since ${takings.doubt}`,
+      })),
+      ...ownerless(rowsByUser.get(null) ?? [], reading),
+    ],
+  };
 }

@@ -1,65 +1,15 @@
 import * as v from 'valibot';
 
 import { accepting, createHttp, createReader } from '../http.ts';
-import { allPages, Timestamp } from '../time-clock/vendor.ts';
+import { allPages } from '../time-clock/vendor.ts';
+import { TipSystemError } from '../tip-system.ts';
 import type { SquareConfig } from './config.ts';
+import { Errors, Locations, type Order, Orders, Payments, Refunds, Team, Timecards, WholeTimecard } from './shapes.ts';
 
 const name = 'Square';
 const read = createReader(name);
 
-// Square leaves out whatever is empty, lists and amounts included.
-const list = <Item extends v.GenericSchema>(item: Item) => v.nullish(v.array(item), []);
-const Text = v.nullish(v.string(), '');
-const Money = v.pipe(
-  v.nullish(v.object({ amount: v.nullish(v.pipe(v.number(), v.safeInteger()), 0) }), {}),
-  v.transform((money) => money.amount),
-);
-
-const Timecard = v.object({
-  id: v.string(),
-  team_member_id: v.string(),
-  start_at: Timestamp,
-  end_at: v.nullish(Timestamp, null),
-  updated_at: Timestamp,
-  wage: v.nullish(v.object({ title: Text }), {}),
-  breaks: list(v.object({ start_at: Timestamp, end_at: v.nullish(Timestamp, null), is_paid: v.boolean() })),
-  declared_cash_tip_money: Money,
-});
-export type Timecard = v.InferOutput<typeof Timecard>;
-
-/** Keeps every field, since an update replaces the whole timecard. */
-const WholeTimecard = v.looseObject({ version: v.number(), declared_cash_tip_money: Money });
-
-const Payment = v.object({
-  id: v.string(),
-  created_at: Timestamp,
-  offline_payment_details: v.nullish(v.object({ client_created_at: v.nullish(Timestamp) })),
-  status: Text,
-  source_type: Text,
-  team_member_id: Text,
-  amount_money: Money,
-  tip_money: Money,
-  refunded_money: Money,
-});
-export type Payment = v.InferOutput<typeof Payment>;
-
-const TeamMember = v.object({
-  id: v.string(),
-  reference_id: Text,
-  is_owner: v.nullish(v.boolean(), false),
-  status: Text,
-  given_name: Text,
-  family_name: Text,
-  email_address: Text,
-  wage_setting: v.nullish(v.object({ job_assignments: list(v.object({ job_title: Text })) }), {}),
-});
-
-const Timecards = v.object({ timecards: list(Timecard), cursor: Text });
-const Payments = v.object({ payments: list(Payment), cursor: Text });
-const Team = v.object({ team_members: list(TeamMember), cursor: Text });
-const Locations = v.object({ locations: list(v.object({ id: v.string(), name: Text, currency: Text })) });
-const Errors = v.fallback(v.object({ errors: list(v.object({ detail: Text })) }), { errors: [] });
-
+const ordersPerRequest = 100;
 const timecardPath = (id: string) => `/v2/labor/timecards/${encodeURIComponent(id)}`;
 
 export type SquareApi = ReturnType<typeof createSquareApi>;
@@ -104,6 +54,26 @@ export function createSquareApi({ url, token, timeoutMs, locationId }: SquareCon
         const page = read(Payments, await http.get('/v2/payments', { params }));
         return { items: page.payments, next: page.cursor };
       }),
+
+    refundsSince: (begin_time: Date) =>
+      allPages(name, async (cursor) => {
+        const params = { begin_time, location_id: locationId, sort_order: 'ASC', limit: 100, cursor };
+        const page = read(Refunds, await http.get('/v2/refunds', { params }));
+        return { items: page.refunds, next: page.cursor };
+      }),
+
+    /** Square leaves out those that it does not know. */
+    async orders(ids: string[]): Promise<Map<string, Order>> {
+      const [distinct, orders] = [[...new Set(ids)].filter(Boolean), new Map<string, Order>()];
+      for (let from = 0; from < distinct.length; from += ordersPerRequest) {
+        const order_ids = distinct.slice(from, from + ordersPerRequest);
+        const answer = await http.post('/v2/orders/batch-retrieve', { order_ids }, accepting(403));
+        if (answer.status === 403)
+          throw new TipSystemError('The Square token needs ORDERS_READ, since gratuities are read from orders');
+        for (const order of read(Orders, answer).orders) orders.set(order.id, order);
+      }
+      return orders;
+    },
 
     async timecard(id: string) {
       const answer = await http.get(timecardPath(id), accepting(404));

@@ -7,7 +7,7 @@ export const SquareConfig = v.strictObject({
   kind: v.literal('square'),
   ...vendorSettings('https://connect.squareup.com'),
   locationId: Id,
-  /** Square does not say how much of a refund was tip. Taking it from the tip first cannot overpay. */
+  /** For refunds of a plain amount, of which Square does not say how much was tip. The default cannot overpay. */
   refundsComeFrom: v.optional(v.picklist(['tip', 'bill']), 'tip'),
 });
 export type SquareConfig = v.InferOutput<typeof SquareConfig>;

@@ -3,12 +3,13 @@ import { createHmac } from 'node:crypto';
 import { addDays, businessDayOf, startOfBusinessDay } from '@tiptrack/core';
 import type { FeedEmployeeInput } from '@tiptrack/core/feed';
 
-import { type DaySource, pullDays } from '../time-clock/days.ts';
+import { type DaySource, daysSpanned, pullDays } from '../time-clock/days.ts';
 import { mainRole, matchesSecret, rejection, unknownLocation } from '../time-clock/vendor.ts';
 import { type CashEditOrder, type TipSystem, type TipSystemContext, TipSystemError } from '../tip-system.ts';
 import { createSquareApi, type SquareApi } from './api.ts';
 import type { SquareConfig } from './config.ts';
-import { recordsFrom, takenAt } from './shifts.ts';
+import { shiftsFrom } from './shifts.ts';
+import { readTakings, takenAt } from './takings.ts';
 
 export { SquareConfig } from './config.ts';
 
@@ -35,18 +36,21 @@ function daySource(api: SquareApi, config: SquareConfig, context: TipSystemConte
   const { settings } = context;
   return {
     historyDays: config.historyDays,
-    async daysChangedSince(since) {
+    async changesSince(since) {
       const timecards = await api.timecardsUpdatedSince(since);
       const payments = await api.payments({ updated_at_begin_time: since });
       const instants = [...timecards.map((timecard) => timecard.start_at), ...payments.map(takenAt)];
-      return instants.map((instant) => businessDayOf(instant, settings));
+      return {
+        days: instants.map((instant) => businessDayOf(instant, settings)),
+        shiftIds: timecards.map(({ id }) => id),
+      };
     },
     firstDayAffectedBy: (day) => Promise.resolve(day),
-    async recordsOf({ start }) {
-      const payments = await api.payments({ begin_time: startOfBusinessDay(start, settings) });
+    async read({ start }, stored) {
+      const takings = await readTakings(api, startOfBusinessDay(start, settings), config);
       // Earlier timecards that ran into these days keep their tips. Read last, so that no tip lacks its timecard.
-      const timecards = await api.timecardsStartedSince(startOfBusinessDay(addDays(start, -2), settings));
-      return recordsFrom({ timecards, payments }, config, context);
+      const timecards = await api.timecardsStartedSince(startOfBusinessDay(addDays(start, -daysSpanned), settings));
+      return shiftsFrom({ timecards, takings, stored }, context);
     },
   };
 }
@@ -64,6 +68,8 @@ export function createSquare(config: SquareConfig, context: TipSystemContext): T
       if (location.currency !== 'USD') {
         throw new TipSystemError(`This Square location takes ${location.currency}, and Tiptrack counts US dollars`);
       }
+      // Shows a missing permission now, and not at the first sale.
+      await api.orders(['none']);
     },
 
     async employees(): Promise<FeedEmployeeInput[]> {
@@ -82,7 +88,7 @@ export function createSquare(config: SquareConfig, context: TipSystemContext): T
     },
 
     rules: () => Promise.resolve([]),
-    shifts: (cursor) => pullDays(daySource(api, config, context), context, cursor),
+    shifts: (cursor, stored) => pullDays(daySource(api, config, context), context, cursor, stored),
     finalizedThrough: () => Promise.resolve(null),
 
     // No time is signed, so a webhook can be replayed. That only prompts another pull.

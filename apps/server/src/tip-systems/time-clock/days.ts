@@ -3,25 +3,33 @@ import {
   businessDayOf,
   type DateRange,
   earlierOf,
-  hoursBetween,
   laterOf,
-  limits,
   type LocalDate,
   periodAround,
 } from '@tiptrack/core';
 import type { ShiftRecordInput } from '@tiptrack/core/feed';
 
 import { hourMs, later, minuteMs } from '../../platform/clock.ts';
-import type { ShiftPage, TipSystemContext } from '../tip-system.ts';
+import type { DayProblem, ShiftPage, Stored, StoredDays, TipSystemContext } from '../tip-system.ts';
+import { isClocked } from './shifts.ts';
+
+/** A shift of the greatest length ends this many business days after its own. */
+export const daysSpanned = 2;
+
+export interface DaysRead {
+  records: ShiftRecordInput[];
+  problems: DayProblem[];
+}
 
 /** A vendor whose figures are put together from several lists, and so are read by whole business days. */
 export interface DaySource {
   historyDays: number;
-  /** The business days that the vendor's own timestamps show to have changed. */
-  daysChangedSince(since: Date): Promise<LocalDate[]>;
+  /** The business days, and the clocked shifts, that the vendor's own timestamps show to have changed. */
+  changesSince(since: Date): Promise<{ days: LocalDate[]; shiftIds: string[] }>;
   /** The first day whose figures can change along with this one's. */
   firstDayAffectedBy(day: LocalDate): Promise<LocalDate>;
-  recordsOf(days: DateRange): Promise<ShiftRecordInput[]>;
+  /** Also gives the clocked shifts of the `daysSpanned` days before, whose figures are not used. */
+  read(days: DateRange, stored: StoredDays): Promise<DaysRead>;
 }
 
 /** For a vendor's clock that differs from ours, and lists that trail their changes. */
@@ -39,6 +47,36 @@ function firstDayDue(lastPull: Date, now: Date, settings: TipSystemContext['sett
   return sameHour ? today : periodAround(addDays(today, -settings.paydayOffsetDays - 1), settings).start;
 }
 
+/** A tip passes between shifts that overlap, so a change reaches back as far as a shift can have run. */
+const firstDayToRead = (source: DaySource, changed: LocalDate) =>
+  source.firstDayAffectedBy(addDays(changed, -daysSpanned));
+
+async function readDays(source: DaySource, stored: Stored, days: DateRange) {
+  const before = await stored.on({ ...days, start: addDays(days.start, -daysSpanned) });
+  const read = await source.read(days, before);
+  const present = new Set(read.records.map(({ shiftId }) => shiftId));
+  const gone = before.shifts.filter(({ shiftId }) => isClocked(shiftId) && !present.has(shiftId));
+  return { ...read, covers: days, daysOfDeleted: gone.map(({ date }) => date) };
+}
+
+/**
+ * Reads the days that are due, and further back for as long as a change reaches past them. Changes are asked for
+ * after each reading, so that none which it shows is missed.
+ */
+async function readChangedDays(source: DaySource, stored: Stored, reach: DateRange, due: LocalDate, since: Date) {
+  let start = laterOf(reach.start, await firstDayToRead(source, due));
+  for (;;) {
+    const read = await readDays(source, stored, { ...reach, start });
+    const { days, shiftIds } = await source.changesSince(since);
+    const firstChanged = [...days, ...(await stored.datesOf(shiftIds)), ...read.daysOfDeleted]
+      .filter((day) => day >= addDays(reach.start, -daysSpanned))
+      .reduce(earlierOf, due);
+    const needed = laterOf(reach.start, await firstDayToRead(source, firstChanged));
+    if (needed >= start) return read;
+    start = needed;
+  }
+}
+
 /**
  * The cursor is when the last pull began. All days go in one page, so that a tip which moves from one shift to
  * another is never in both, and a shift that moves to another day is not taken for deleted.
@@ -47,44 +85,19 @@ export async function* pullDays(
   source: DaySource,
   context: TipSystemContext,
   cursor: string | null,
+  stored: Stored,
 ): AsyncIterable<ShiftPage> {
   const { settings } = context;
   const now = context.now();
   const today = businessDayOf(now, settings);
-  let start = earlierOf(addDays(settings.startsOn, -source.historyDays), today);
+  const first = earlierOf(addDays(settings.startsOn, -source.historyDays), today);
+  const reach = { start: laterOf(first, addDays(today, -maxReachDays)), end: today };
 
   const lastPull = new Date(cursor ?? Number.NaN);
-  if (!Number.isNaN(lastPull.getTime())) {
-    const changed = await source.daysChangedSince(later(lastPull, -overlapMs));
-    const oldest = laterOf(start, addDays(today, -maxReachDays));
-    const due = changed.filter((day) => day >= oldest).reduce(earlierOf, firstDayDue(lastPull, now, settings));
-    // A day back, since a shift may run into the next day, and last night's figures are still settling.
-    start = laterOf(start, await source.firstDayAffectedBy(addDays(due, -1)));
-  }
+  const { covers, records, problems } = Number.isNaN(lastPull.getTime())
+    ? await readDays(source, stored, { start: first, end: today })
+    : await readChangedDays(source, stored, reach, firstDayDue(lastPull, now, settings), later(lastPull, -overlapMs));
 
-  const covers = { start, end: today };
-  const records = await source.recordsOf(covers);
-  yield { records: records.filter(({ date }) => date >= start && date <= today), covers, cursor: now.toISOString() };
+  const isCovered = ({ date }: { date: string }) => date >= covers.start && date <= covers.end;
+  yield { records: records.filter(isCovered), problems: problems.filter(isCovered), covers, cursor: now.toISOString() };
 }
-
-export interface Stretch {
-  start: Date;
-  /** Null while it lasts. */
-  end: Date | null;
-}
-
-/** So far, if the shift is open. One that was left open stops at the limit, and so stays visible. */
-export function hoursWorked(shift: Stretch, unpaidBreaks: Stretch[], now: Date): number {
-  const end = shift.end ?? now;
-  const breaksMs = unpaidBreaks.reduce((ms, each) => ms + (each.end ?? end).getTime() - each.start.getTime(), 0);
-  const hours = Math.max(0, hoursBetween(later(shift.start, breaksMs), end));
-  return shift.end ? hours : Math.min(hours, limits.maxShiftHours);
-}
-
-/** Tips of someone who never clocked in make a shift of their own, with no punch to write cash to. */
-export const unclockedShift = (date: LocalDate, employeeRef: string) => ({
-  shiftId: `day:${date}:${employeeRef}`,
-  employeeRef,
-  date,
-  cashLocked: true,
-});

@@ -115,4 +115,19 @@ export const reportRow = (user_id, time_punch_id, figures) => ({
   ...figures,
 });
 
+const noPay = ['regular', 'overtime', 'holiday', 'total'].flatMap((kind) => [`${kind}_hours`, `${kind}_pay`]);
+const noTips = [
+  ...['total', 'cash', 'credit_card', 'total_payment', 'declared', 'earned'].map((kind) => `${kind}_tips`),
+  'auto_gratuity',
+  'withheld_cc_amount',
+  'tip_in',
+  'tip_out',
+];
+
+/** Given in cents, and told in dollars. */
+export const wageTotal = (figures = {}) => ({
+  ...Object.fromEntries([...noPay, ...noTips, 'compliance_exceptions_pay'].map((field) => [field, 0])),
+  ...Object.fromEntries(Object.entries(figures).map(([field, amount]) => [field, amount / 100])),
+});
+
 export const problem = (status, detail) => ({ type: 'about:blank', title: 'Problem', status, detail });

@@ -1,3 +1,5 @@
+import { sumOf } from '@tiptrack/core';
+
 import * as objects from './7shifts-objects.ts';
 import { pageOf, Refused, serve } from './serve.ts';
 
@@ -19,11 +21,45 @@ function reportOf(state, { start_date, end_date, tip_pool_uuid }) {
     tip_pools: [...Map.groupBy(ofDay, ({ pool }) => pool)].map(([uuid, ofPool]) => ({
       tip_pool_uuid: uuid,
       tip_pool_name: 'Pool',
-      unassigned_tips: [],
-      assigned_tips: ofPool.map(({ row }) => row),
+      unassigned_tips: ofPool.map(({ row }) => row).filter((row) => !('user_id' in row)),
+      assigned_tips: ofPool.map(({ row }) => row).filter((row) => 'user_id' in row),
     })),
   }));
   return { object: 'tip_pool_detailed_report', data: { location_id: 42, location_name: 'Harbor Grill', report_rows } };
+}
+
+/** What the pools show of a punch, unless the test says otherwise. */
+function wageShiftOf(state, punch) {
+  const rows = state.results.map(({ row }) => row).filter((row) => row.time_punch_id === punch.id);
+  const most = (field) => Math.max(0, ...rows.map((row) => row[field] ?? 0));
+  const { startedAt = punch.clocked_in, ...stated } = state.wages[punch.id] ?? {};
+  const total = objects.wageTotal({
+    credit_card_tips: most('cc_tips'),
+    cash_tips: most('cash_tips'),
+    auto_gratuity: most('auto_grat_tips'),
+    withheld_cc_amount: most('cc_tips_withheld'),
+    declared_tips: punch.tips,
+    tip_in: sumOf(rows, (row) => row.tip_in),
+    tip_out: sumOf(rows, (row) => row.tip_out),
+    ...stated,
+  });
+  const date = new Date(startedAt).toLocaleString('sv', { timeZone: 'America/Chicago' });
+  return { user_id: punch.user_id, location_id: punch.location_id, role_id: punch.role_id, date, total };
+}
+
+function wagesOf(state, { from, to, location_id }) {
+  if (state.wageReport === 'notInPlan') throw new Refused(403, problem(403, 'Upgrade your plan.'));
+  const shifts = state.punches
+    .filter((punch) => punch.clocked_out && !punch.deleted && state.wages[punch.id] !== null)
+    .map((punch) => wageShiftOf(state, punch))
+    .filter((shift) => shift.location_id === Number(location_id))
+    .filter(({ date }) => date.slice(0, 10) >= from && date.slice(0, 10) <= to);
+  const users = [...Map.groupBy(shifts, (shift) => shift.user_id)].map(([id, own]) => ({
+    user: { id },
+    weeks: [{ shifts: own }],
+  }));
+  const shown = { show_exception_costs: false, show_tips: true, tip_tracking_enabled: state.wageReport !== 'noTips' };
+  return { users, ...shown, total: objects.wageTotal(), start: from, end: to };
 }
 
 function routesOver(state, now) {
@@ -36,6 +72,7 @@ function routesOver(state, now) {
 
   return {
     'GET /v2/whoami': () => ({ object: 'whoami', data: { identity_id: 1, users: [objects.user(99, 'Owner')] } }),
+    'GET /v2/reports/hours_and_wages': ({ query }) => wagesOf(state, query),
     [`GET ${company}/locations`]: ({ query }) => listAs('locations', [objects.location], query),
     [`GET ${company}/departments`]: ({ query }) =>
       listAs('departments', [objects.department(kitchen, 'Kitchen')], query),
@@ -90,6 +127,10 @@ export async function fakeSevenShifts(now) {
     pools: [objects.pool('floor')],
     punches: [],
     results: [],
+    /** By punch id: what the hours and wages report says of it, in cents, or null to leave it out. */
+    wages: {},
+    /** Or `notInPlan`, or `noTips`. */
+    wageReport: 'whole',
     /** The report will not run over these. */
     refusedDays: [],
     /** Why every update is refused, if it is. */
@@ -118,5 +159,6 @@ export async function fakeSevenShifts(now) {
       state.results.push({ date, pool, row });
       return row;
     },
+    addUnassigned: (date, figures, pool = 'floor') => state.results.push({ date, pool, row: figures }),
   });
 }

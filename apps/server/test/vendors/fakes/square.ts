@@ -4,6 +4,7 @@ import { pageOf, Refused, serve } from './serve.ts';
 
 const errors = (category, code, detail) => ({ errors: [{ category, code, detail }] });
 export const usd = (amount) => ({ amount, currency: 'USD' });
+const ordersRoute = 'POST /v2/orders/batch-retrieve';
 const isFrom = (instant, from) => !from || new Date(instant) >= new Date(from);
 
 /** Square leaves out an empty list, and the cursor of the last page. */
@@ -48,8 +49,39 @@ function routesOver(state, now) {
         .filter((each) => isFrom(each.updated_at, query.updated_at_begin_time));
       return listAs('payments', found, query.cursor);
     },
+    'GET /v2/refunds'({ query }) {
+      const found = state.refunds
+        .filter((each) => each.location_id === query.location_id)
+        .filter((each) => isFrom(each.created_at, query.begin_time));
+      return listAs('refunds', found, query.cursor);
+    },
+
+    [ordersRoute]({ body: { order_ids } }) {
+      if (order_ids.length === 0 || order_ids.length > 100)
+        throw new Refused(400, errors('INVALID_REQUEST_ERROR', 'BAD_REQUEST', 'Give 1 to 100 ids.'));
+      if (!state.mayReadOrders)
+        throw new Refused(403, errors('AUTHENTICATION_ERROR', 'INSUFFICIENT_SCOPES', 'ORDERS_READ is needed.'));
+      const orders = state.orders.filter(({ id }) => order_ids.includes(id));
+      return orders.length > 0 ? { orders } : {};
+    },
   };
 }
+
+export const serviceCharge = (amount, { tax = 0, type = 'AUTO_GRATUITY' } = {}) => ({
+  type,
+  applied_money: usd(amount),
+  total_tax_money: usd(tax),
+  total_money: usd(amount + tax),
+});
+
+/** Unlike a payment's, a tender's amount includes the tip. */
+const tenderOf = ({ id, source_type, status, amount_money, tip_money }) => ({
+  id,
+  type: source_type,
+  amount_money: usd(amount_money.amount + tip_money.amount),
+  tip_money,
+  ...(source_type === 'CARD' && { card_details: { status: status === 'CANCELED' ? 'VOIDED' : 'CAPTURED' } }),
+});
 
 const member = (id, given_name, email_address, job_title) => ({
   id,
@@ -73,12 +105,17 @@ export async function fakeSquare(now) {
     ],
     timecards: [],
     payments: [],
+    refunds: [],
+    orders: [],
+    mayReadOrders: true,
     /** Why every update is refused, if it is. */
     refusal: null,
   };
   const server = await serve({
     vendor: 'square',
     routes: routesOver(state, now),
+    // These follow the types of Square's SDK.
+    beyondSpec: [ordersRoute],
     refusals: {
       401: errors('AUTHENTICATION_ERROR', 'UNAUTHORIZED', 'This request could not be authorized.'),
       429: errors('RATE_LIMIT_ERROR', 'RATE_LIMITED', 'Too many requests.'),
@@ -97,6 +134,29 @@ export async function fakeSquare(now) {
     addPayment(id, created_at, tip, fields = {}) {
       const paid = { status: 'COMPLETED', source_type: 'CARD', amount_money: usd(5000), tip_money: usd(tip) };
       state.payments.push({ id, ...here(), created_at, ...paid, ...fields });
+    },
+    /** The bill that these payments paid. */
+    addOrder(id, paymentIds, service_charges, fields = {}) {
+      const payments = state.payments.filter((payment) => paymentIds.includes(payment.id));
+      for (const payment of payments) payment.order_id = id;
+      state.orders.push({ id, location_id: 'HARBOR', service_charges, tenders: payments.map(tenderOf), ...fields });
+    },
+    /** Of a plain amount, unless `itemized` says what was returned. */
+    addRefund(payment_id, amount, itemized?) {
+      const id = `r${state.refunds.length}`;
+      const payment = state.payments.find((each) => each.id === payment_id);
+      const made = { ...here(), created_at: now().toISOString(), status: 'COMPLETED', amount_money: usd(amount) };
+      state.refunds.push({ id, payment_id, order_id: `order of ${id}`, ...made });
+      const returned = {
+        return_line_items: [{ quantity: '1', item_type: itemized ? 'ITEM' : 'CUSTOM_AMOUNT' }],
+        ...(itemized?.gratuity && { return_service_charges: [serviceCharge(itemized.gratuity)] }),
+      };
+      const return_amounts = { total_money: usd(amount), tip_money: usd(itemized?.tip ?? 0) };
+      state.orders.push({ id: `order of ${id}`, location_id: 'HARBOR', returns: [returned], return_amounts });
+      this.change(payment_id, { refunded_money: usd((payment.refunded_money?.amount ?? 0) + amount) });
+    },
+    deleteTimecard(id) {
+      state.timecards = state.timecards.filter((each) => each.id !== id);
     },
     change(id, fields) {
       const item = [...state.timecards, ...state.payments].find((each) => each.id === id);
