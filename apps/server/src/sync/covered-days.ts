@@ -10,7 +10,11 @@ import type { Workplace } from '../workplaces/workplaces.ts';
 import { setAside } from './set-aside.ts';
 
 export function storedAt(context: Context, { id, settings }: Workplace): Stored {
-  const shifts = context.db.selectFrom('shifts').where('workplaceId', '=', id).where('state', '!=', 'voided');
+  const shifts = context.db
+    .selectFrom('shifts')
+    .innerJoin('employments', 'employments.id', 'shifts.employmentId')
+    .where('shifts.workplaceId', '=', id)
+    .where('state', '!=', 'voided');
   return {
     async datesOf(shiftIds) {
       const found = await shifts.select('date').distinct().where('externalId', '=', anyOf(shiftIds)).execute();
@@ -18,12 +22,12 @@ export function storedAt(context: Context, { id, settings }: Workplace): Stored 
     },
     async on({ start, end }) {
       const found = await shifts
-        .select(['externalId as shiftId', 'date', 'state', 'provisional'])
+        .select(['externalId as shiftId', 'employeeRef', 'date', 'state', 'provisional'])
         .where((eb) => eb.between('date', start, end))
         .execute();
       const periods = await periodsOf(context, id).where('end', '>=', start).orderBy('start').execute();
       return {
-        shifts: found.map((shift) => ({ shiftId: shift.shiftId, date: shift.date, confirmed: isConfirmed(shift) })),
+        shifts: found.map((shift) => ({ ...shift, confirmed: isConfirmed(shift) })),
         paidOnShift: (date) => (periods.find((period) => date <= period.end) ?? settings).paidOnShift,
       };
     },

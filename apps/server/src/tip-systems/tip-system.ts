@@ -59,7 +59,7 @@ export interface Stored {
 
 export interface StoredDays {
   /** A confirmed shift keeps its figures until a record brings confirmed ones. */
-  shifts: { shiftId: string; date: LocalDate; confirmed: boolean }[];
+  shifts: { shiftId: string; employeeRef: string; date: LocalDate; confirmed: boolean }[];
   /** Past periods keep the terms that they were worked under. */
   paidOnShift(date: LocalDate): PaidOnShift;
 }

@@ -177,6 +177,19 @@ describe.concurrent('nothing is lost', () => {
     );
   });
 
+  test('a share without a punch waits for approval too, and outlasts a refused report', async () => {
+    await using vendor = await withTuesday();
+    const share = async () => (await vendor.pull())[`day:${tuesday}:2`];
+    vendor.bens.time_punch_id = null;
+    vendor.changePunch(102, { approved: false });
+    expect(await share()).toMatchObject({ provisional: 'awaitingApproval' });
+
+    vendor.changePunch(102, { approved: true });
+    expect(await share()).toMatchObject({ provisional: null });
+    vendor.refusedDays.push(tuesday);
+    expect(await share()).toMatchObject({ reopened: true, lines: [{ amount: 1845 }] });
+  });
+
   test('whatever punches are added, moved or deleted, later pulls agree with a first one', async () => {
     const at = (hours) => new Date(Date.parse(jan(4, '05:00')) + hours * 3_600_000).toISOString();
     const step = fc.record({

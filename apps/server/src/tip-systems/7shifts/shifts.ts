@@ -1,15 +1,15 @@
-import { businessDayOf, cents, formatMoney, type LocalDate, sumOf } from '@tiptrack/core';
+import { businessDayOf, type LocalDate } from '@tiptrack/core';
 import type { ShiftRecordInput } from '@tiptrack/core/feed';
 
 import type { DaysRead } from '../time-clock/days.ts';
-import { hoursWorked, inDoubt, unclockedShift } from '../time-clock/shifts.ts';
-import type { DayProblem } from '../tip-system.ts';
+import { hoursWorked, inDoubt, isClocked, unclockedShift } from '../time-clock/shifts.ts';
 import { amountsOf } from './amounts.ts';
 import { gratuityPartsOf } from './gratuities.ts';
+import { ownerless } from './ownerless.ts';
 import { isTypedIn, poolPeriodAround, takesPartIn } from './pools.ts';
-import { daysOf, holds, nonCashIn, poolOf, type Reading } from './reading.ts';
+import { daysOf, holds, poolOf, type Reading } from './reading.ts';
 import type { Pool, Punch, ReportRow } from './shapes.ts';
-import { onceAcrossPools, type Person, type Takings, takingsOfPunch, takingsWithoutPunch } from './takings.ts';
+import { type Person, type Takings, takingsOfPunch, takingsWithoutPunch } from './takings.ts';
 
 /** A shift before its amounts, which depend on the whole pool. */
 interface Draft {
@@ -63,12 +63,14 @@ function punchDraft(punch: Punch, person: Person, reading: Reading): Draft {
 /** One person's rows of one day that name no punch. */
 function unclockedDraft(rows: ReportRow[], person: Person, reading: Reading): Draft {
   const { date, user_id, role_name, hours_worked } = rows[0]!;
+  const punches = person.punches.filter((punch) => daysOf(punch, reading).includes(date));
+  const unapproved = reading.approvesPunches && punches.some((punch) => !punch.approved);
   const record: Draft['record'] = {
     ...unclockedShift(date, String(user_id)),
     role: role_name,
-    hours: person.punches.some((punch) => daysOf(punch, reading).includes(date)) ? 0 : hours_worked,
+    hours: punches.length > 0 ? 0 : hours_worked,
     status: isUnreported([date], reading.pools, reading) ? 'open' : 'closed',
-    provisional: anyRunning(rows, reading) ? 'poolRunning' : null,
+    provisional: anyRunning(rows, reading) ? 'poolRunning' : unapproved ? 'awaitingApproval' : null,
   };
   return { record, rows, takings: takingsWithoutPunch(rows, person, reading) };
 }
@@ -81,21 +83,20 @@ function draftsOf(person: Person, reading: Reading): Draft[] {
   ];
 }
 
-/** What the reports show for nobody, or for a punch that 7shifts does not list. */
-function ownerless(rows: ReportRow[], { wages }: Reading): DayProblem[] {
-  const left = [...Map.groupBy(rows, (row) => row.date)].map(([date, ofDay]) => ({
-    date,
-    amount:
-      onceAcrossPools(ofDay, (row) => nonCashIn(row) + row.cash_tips - Math.abs(row.cc_tips_withheld)) +
-      sumOf(ofDay, (row) => row.tip_out - row.tip_in),
-    source: 'the tip pool report',
-  }));
-  const strays = wages.strays.map((each) => ({ ...each, source: `the hours and wages report of user ${each.userId}` }));
-  return [...left, ...strays]
-    .filter(({ amount }) => amount > 0)
-    .map(({ date, amount, source }) => ({
-      date,
-      problem: `${formatMoney(cents(amount))} in ${source} belongs to no punch, and is on no statement`,
+/** A shift without a punch is known only from the pool report. While that is refused, it has not been deleted. */
+function unreportedShifts(drafts: Draft[], reading: Reading): ShiftRecordInput[] {
+  const told = new Set(drafts.map(({ record }) => record.shiftId));
+  return reading.stored.shifts
+    .filter(
+      ({ shiftId, date }) => !isClocked(shiftId) && !told.has(shiftId) && isUnreported([date], reading.pools, reading),
+    )
+    .map(({ date, employeeRef }) => ({
+      ...unclockedShift(date, employeeRef),
+      role: '',
+      hours: 0,
+      cardTips: 0,
+      cashTips: 0,
+      status: 'open',
     }));
 }
 
@@ -115,12 +116,13 @@ export function shiftsFrom(reading: Reading): DaysRead {
   // Until a shift would move money, its reports may simply be behind.
   const isHeld = ({ record, takings }: Draft) => takings.doubt && record.status === 'closed' && !record.provisional;
 
+  const records = drafts.map((draft) => ({
+    ...draft.record,
+    ...amountsOf(draft.takings, draft.rows, parts, reading.stored.paidOnShift(draft.record.date)),
+    ...(isHeld(draft) && { provisional: inDoubt }),
+  }));
   return {
-    records: drafts.map((draft) => ({
-      ...draft.record,
-      ...amountsOf(draft.takings, draft.rows, parts, reading.stored.paidOnShift(draft.record.date)),
-      ...(isHeld(draft) && { provisional: inDoubt }),
-    })),
+    records: [...records, ...unreportedShifts(drafts, reading)],
     problems: [
       ...drafts.filter(isHeld).map(({ record, takings }) => ({
         date: record.date,
