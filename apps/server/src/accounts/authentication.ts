@@ -10,18 +10,23 @@ const findSession = prepared((db, { id }: { id: string }) =>
   db.selectFrom('sessions').select('id').where('id', '=', id),
 );
 
+export async function checkSignIn({ db }: Context, sessionId: string): Promise<void> {
+  const [session] = await findSession(db, { id: sessionId });
+  if (!session) throw signInRefusal();
+}
+
 /** Guards every route that does not say it is public. Reads trust the token; writes also check that its sign-in is alive. */
 export function requireSignIn(api: Api, context: Context): void {
   const readToken = accessTokenReader(context);
   api.decorateRequest('signedIn');
   api.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.config.public) return;
+    const { config } = request.routeOptions;
+    if (request.is404 || config.public) return;
     const signedIn = readToken(request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
     if (!signedIn) throw signInRefusal();
     request.signedIn = signedIn;
 
-    if (request.method === 'GET' || request.method === 'HEAD') return;
-    const [session] = await findSession(context.db, { id: signedIn.sessionId });
-    if (!session) throw signInRefusal();
+    if (request.method === 'GET' || request.method === 'HEAD' || config.checksSignIn) return;
+    await checkSignIn(context, signedIn.sessionId);
   });
 }

@@ -1,6 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
 import { createSigner, createVerifier } from 'fast-jwt';
+import { FifoMap } from 'toad-cache';
 
 import { minuteMs } from '../platform/clock.ts';
 import type { Context } from '../platform/context.ts';
@@ -8,6 +9,7 @@ import type { SignedIn } from '../platform/http/api.ts';
 import type { Keys } from '../platform/keys.ts';
 
 const accessLifetimeMs = 15 * minuteMs;
+const rememberedTokens = 50_000;
 
 export function accessTokenFor(
   { keys, clock }: Context,
@@ -24,14 +26,23 @@ export function accessTokenFor(
 /** The reader gives undefined for a token that is forged or has expired by the injected clock. */
 export function accessTokenReader({ keys, clock }: Context): (token: string) => SignedIn | undefined {
   const verify = createVerifier({ key: keys.derive('access'), algorithms: ['HS256'], ignoreExpiration: true });
-  return (token) => {
+  // A token comes many times in its life, and its signature needs checking only once.
+  const genuine = new FifoMap<SignedIn>(rememberedTokens);
+
+  function readNew(token: string): SignedIn | undefined {
     try {
       const { sub, email, sid, exp } = verify(token) as { sub: string; email: string; sid: string; exp: number };
-      const expiresAt = new Date(exp * 1000);
-      return expiresAt > clock.now() ? { userId: sub, email, sessionId: sid, expiresAt } : undefined;
+      const signedIn = { userId: sub, email, sessionId: sid, expiresAt: new Date(exp * 1000) };
+      genuine.set(token, signedIn);
+      return signedIn;
     } catch {
       return undefined;
     }
+  }
+
+  return (token) => {
+    const signedIn = genuine.get(token) ?? readNew(token);
+    return signedIn && signedIn.expiresAt > clock.now() ? signedIn : undefined;
   };
 }
 

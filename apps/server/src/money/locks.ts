@@ -1,3 +1,4 @@
+import { checkSignIn } from '../accounts/authentication.ts';
 import type { Context } from '../platform/context.ts';
 import { prepared } from '../platform/database/prepared.ts';
 import { anyOf } from '../platform/database/sql.ts';
@@ -15,11 +16,18 @@ export async function lockBalances({ db }: Context, which: { ids: readonly strin
     .execute();
 }
 
-const lockEmployments = prepared((db, asker: Asker) =>
-  selectEmployments(db, asker).orderBy('employments.id').forNoKeyUpdate('employments'),
+export type SignedInAsker = Asker & { sessionId: string };
+
+const lockEmployments = prepared((db, asker: SignedInAsker) =>
+  selectEmployments(db, asker)
+    .where((eb) => eb.exists(db.selectFrom('sessions').where('id', '=', asker.sessionId)))
+    .orderBy('employments.id')
+    .forNoKeyUpdate('employments'),
 );
 
-/** The same lock, taken by the statement that finds the asker's employment. */
-export async function lockOwnBalance({ db }: Context, asker: Asker): Promise<Employment> {
-  return ofOneWorkplace(await lockEmployments(db, asker), asker);
+/** The same lock, taken by the statement that finds the asker's employment and checks that their sign-in is alive. */
+export async function lockOwnBalance(context: Context, asker: SignedInAsker): Promise<Employment> {
+  const locked = await lockEmployments(context.db, asker);
+  if (locked.length === 0) await checkSignIn(context, asker.sessionId);
+  return ofOneWorkplace(locked, asker);
 }

@@ -3,6 +3,7 @@ import { type InferResult, sql } from 'kysely';
 
 import type { Context } from '../platform/context.ts';
 import type { Db } from '../platform/database/engine.ts';
+import { prepared } from '../platform/database/prepared.ts';
 import { isFinalized } from '../workplaces/periods.ts';
 
 interface UnsettledPeriod {
@@ -65,8 +66,12 @@ export function positionAt(row: PositionRow, now: Date) {
 
 export type DatedPosition = ReturnType<typeof positionAt>;
 
-export async function positionOf({ db, clock }: Context, employmentId: string): Promise<DatedPosition> {
-  return positionAt(await selectPositions(db).where('id', '=', employmentId).executeTakeFirstOrThrow(), clock.now());
+const findPosition = prepared((db, { id }: { id: string }) => selectPositions(db).where('id', '=', id));
+
+export async function positionOf({ db, clock }: Context, id: string): Promise<DatedPosition> {
+  const [row] = await findPosition(db, { id });
+  if (!row) throw new Error('An employment is never deleted.');
+  return positionAt(row, clock.now());
 }
 
 export async function positionsAt({ db, clock }: Context, workplaceId: string): Promise<Map<string, DatedPosition>> {

@@ -4,26 +4,34 @@ import { standingOf } from '../money/balance.ts';
 import { nextPaidPeriod, paydayOf } from '../money/payday.ts';
 import type { Services } from '../money/services.ts';
 import { payPeriodsOf } from '../money/take-home.ts';
+import { prepared } from '../platform/database/prepared.ts';
 import { newestFirst } from '../shifts/detail.ts';
 import { selectOwnShifts, shiftsInPeriod, shiftView } from '../shifts/shifts.ts';
-import { type Employment, ensureCurrentPeriod, workplaceView } from '../workplaces/employments.ts';
+import { type Asker, type Employment, ensureCurrentPeriod, workplaceView } from '../workplaces/employments.ts';
 import { noSuchPeriod, periodStartOf } from '../workplaces/period-ids.ts';
 import { todayAt } from '../workplaces/workplaces.ts';
 
 const latestTipsShown = 3;
 
-async function todayOf({ db, clock }: Services, employment: Employment, date: LocalDate): Promise<Overview['today']> {
-  const shifts = await selectOwnShifts(db, employment)
+const findShiftsOn = prepared((db, params: Asker & { date: LocalDate; earliestStart: LocalDate }) =>
+  selectOwnShifts(db, params)
     .select('tips')
-    .where('periodStart', '>', addDays(date, -31))
-    .where('date', '=', date)
-    .orderBy('externalId', 'desc')
-    .execute();
+    .where('periods.start', '>=', params.earliestStart)
+    .where('date', '=', params.date)
+    .orderBy('externalId', 'desc'),
+);
+
+const findSync = prepared((db, { workplaceId }: Employment) =>
+  db.selectFrom('syncs').select('syncedAt').where('workplaceId', '=', workplaceId),
+);
+
+async function todayOf({ db, clock }: Services, employment: Employment, date: LocalDate): Promise<Overview['today']> {
+  const shifts = await findShiftsOn(db, { ...employment, date, earliestStart: addDays(date, -30) });
   const tips = newestFirst(shifts.flatMap((shift) => shift.tips));
   return {
     date,
     net: sumOf(shifts, (shift) => shift.net),
-    shifts: shifts.map((shift) => shiftView(shift, employment.userId, clock.now())),
+    shifts: shifts.map((shift) => shiftView(shift, shift, employment.userId, clock.now())),
     tipCount: tips.length,
     latestTips: tips.slice(0, latestTipsShown),
   };
@@ -58,16 +66,12 @@ export async function overviewOf(
   await ensureCurrentPeriod(services, employment);
   const date = todayAt(services, employment);
   const from = periodId === undefined ? date : periodStartOf(periodId);
-  const [[period, previous], today, { position, balance }, nextPaid, sync] = await Promise.all([
+  const [[period, previous], today, { position, balance }, nextPaid, [sync]] = await Promise.all([
     payPeriodsOf(services, employment, { from, count: 2 }),
     todayOf(services, employment, date),
     standingOf(services, employment),
     nextPaidPeriod(services, employment),
-    services.db
-      .selectFrom('syncs')
-      .select('syncedAt')
-      .where('workplaceId', '=', employment.workplaceId)
-      .executeTakeFirst(),
+    findSync(services.db, employment),
   ]);
   if (!period || (periodId !== undefined && period.id !== periodId)) throw noSuchPeriod();
 

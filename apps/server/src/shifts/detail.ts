@@ -73,7 +73,7 @@ export async function shiftDetail(context: Context, userId: string, shiftId: str
   const cashEdits = edits.map(cashEditView);
   const now = clock.now();
   return {
-    ...shiftView(shift, userId, now),
+    ...shiftView(shift, shift, userId, now),
     sales: shift.sales,
     reopened: shift.reopened,
     lines: lines.map((line) => ({

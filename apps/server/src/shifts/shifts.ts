@@ -1,45 +1,60 @@
 import { cents, type LocalDate, type Shift } from '@tiptrack/core';
-import type { ExpressionBuilder, InferResult } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 
 import type { Context } from '../platform/context.ts';
 import type { Db } from '../platform/database/engine.ts';
 import { prepared } from '../platform/database/prepared.ts';
-import type { Tables } from '../platform/database/tables.ts';
 import { type Asker, belongsTo, ofOneWorkplace } from '../workplaces/employments.ts';
 import { isFinalized } from '../workplaces/periods.ts';
 
-const hasPendingEdit = (eb: ExpressionBuilder<Tables, 'shifts'>) =>
-  eb
-    .exists(eb.selectFrom('cashEdits').whereRef('shiftId', '=', 'shifts.id').where('status', '=', eb.val('sent')))
-    .as('editPending');
+const shown = [
+  'id',
+  'date',
+  'role',
+  'hours',
+  'state',
+  'provisional',
+  'cardTips',
+  'cashTips',
+  'net',
+  'updatedAt',
+] as const;
 
-/** The only way to a shift from a request, so that nobody reaches another person's. */
-export const selectOwnShifts = (db: Db, asker: Asker) =>
+const hasPendingEdit = sql<boolean>`exists (select from cash_edits where shift_id = shifts.id and status = 'sent')`;
+
+/** The only way to shifts from a request, so that nobody reaches another person's. */
+const selectOwnPeriods = (db: Db, asker: Asker) =>
   db
     .selectFrom('employments')
     .where((eb) => belongsTo(eb, asker))
-    .innerJoin('shifts', 'shifts.employmentId', 'employments.id')
-    .innerJoin('periods', (join) =>
-      join.onRef('periods.workplaceId', '=', 'shifts.workplaceId').onRef('periods.start', '=', 'shifts.periodStart'),
+    .innerJoin('periods', 'periods.workplaceId', 'employments.workplaceId')
+    .select(['periods.workplaceId', 'periods.start as periodStart', 'history', 'settledAt', 'cutoffAt']);
+
+export const selectOwnShifts = (db: Db, asker: Asker) =>
+  selectOwnPeriods(db, asker)
+    .innerJoin('shifts', (join) =>
+      join.onRef('shifts.employmentId', '=', 'employments.id').onRef('shifts.periodStart', '=', 'periods.start'),
     )
-    .select(['shifts.id', 'shifts.workplaceId', 'periodStart', 'date', 'shifts.role', 'hours', 'state', 'provisional'])
-    .select(['cardTips', 'cashTips', 'net', 'updatedAt', 'history', 'settledAt', 'cutoffAt'])
-    .select(hasPendingEdit);
+    .select(shown.map((column) => `shifts.${column}` as const))
+    .select(hasPendingEdit.as('editPending'));
 
-type ShiftRow = InferResult<ReturnType<typeof selectOwnShifts>>[number];
+type PeriodRow = InferResult<ReturnType<typeof selectOwnPeriods>>[number];
+type ShiftRow = Omit<InferResult<ReturnType<typeof selectOwnShifts>>[number], keyof PeriodRow | 'updatedAt'> & {
+  updatedAt: Date | string;
+};
 
-function statusOf(row: ShiftRow, now: Date): Shift['status'] {
+function statusOf(row: ShiftRow, period: PeriodRow, now: Date): Shift['status'] {
   if (row.state === 'voided') return 'voided';
-  if (row.state === 'closed' && isFinalized(row, now)) return 'finalized';
+  if (row.state === 'closed' && isFinalized(period, now)) return 'finalized';
   return row.editPending ? 'pendingRecalc' : row.state;
 }
 
-export function shiftView(row: ShiftRow, userId: string, now: Date): Shift {
+export function shiftView(row: ShiftRow, period: PeriodRow, userId: string, now: Date): Shift {
   return {
     id: row.id,
     userId,
-    workplaceId: row.workplaceId,
-    periodId: row.periodStart,
+    workplaceId: period.workplaceId,
+    periodId: period.periodStart,
     date: row.date,
     role: row.role,
     hours: row.hours,
@@ -47,24 +62,29 @@ export function shiftView(row: ShiftRow, userId: string, now: Date): Shift {
     cashTips: row.cashTips,
     gross: cents(row.cardTips + row.cashTips),
     net: row.net,
-    status: statusOf(row, now),
+    status: statusOf(row, period, now),
     inProgress: row.state === 'open',
     provisional: row.provisional,
-    updatedAt: row.updatedAt.toISOString(),
+    updatedAt: new Date(row.updatedAt).toISOString(),
   };
 }
 
+/** One JSON value, which Node reads several times faster than the same cells one by one. */
+const shiftsAsJson = sql<ShiftRow[]>`(
+  select coalesce(json_agg(json_build_object(
+    ${sql.join(shown.map((column) => sql`${sql.lit(column)}, ${sql.ref(`shifts.${column}`)}`))},
+    'editPending', ${hasPendingEdit}) order by date desc, external_id desc), '[]')
+  from shifts where employment_id = employments.id and period_start = periods.start)`;
+
 const findShifts = prepared((db, params: Asker & { periodStart: LocalDate }) =>
-  selectOwnShifts(db, params)
-    .where('periodStart', '=', params.periodStart)
-    .orderBy('date', 'desc')
-    .orderBy('externalId', 'desc'),
+  selectOwnPeriods(db, params).select(shiftsAsJson.as('shifts')).where('periods.start', '=', params.periodStart),
 );
 
 /** Newest first. */
 export async function shiftsInPeriod(context: Context, asker: Asker, periodStart: LocalDate): Promise<Shift[]> {
-  const rows = await findShifts(context.db, { ...asker, periodStart });
-  if (rows.length > 0) ofOneWorkplace(rows, asker);
+  const periods = await findShifts(context.db, { ...asker, periodStart });
+  if (periods.length === 0) return [];
+  const period = ofOneWorkplace(periods, asker);
   const now = context.clock.now();
-  return rows.map((row) => shiftView(row, asker.userId, now));
+  return period.shifts.map((row) => shiftView(row, period, asker.userId, now));
 }

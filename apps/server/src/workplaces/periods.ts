@@ -28,7 +28,7 @@ export function statusOf(period: Period, now: Date): PeriodStatus {
   return isFinalized(period, now) ? 'finalized' : 'open';
 }
 
-export const periodsOf = ({ db }: Context, workplaceId: string) =>
+export const periodsOf = ({ db }: Pick<Context, 'db'>, workplaceId: string) =>
   db.selectFrom('periods').selectAll().where('workplaceId', '=', workplaceId);
 
 export const unsettledPeriodsOf = (context: Context, workplaceId: string) =>

@@ -1,8 +1,9 @@
 import { type LocalDate, type Payout, payoutStatuses, ZERO } from '@tiptrack/core';
-import type { InferResult } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 
 import type { Context } from '../../platform/context.ts';
 import type { Db } from '../../platform/database/engine.ts';
+import { prepared } from '../../platform/database/prepared.ts';
 import { isUuid } from '../../platform/database/sql.ts';
 import { Refusal } from '../../platform/errors.ts';
 import type { Employment } from '../../workplaces/employments.ts';
@@ -69,9 +70,7 @@ export const payoutByKey = (db: Db, employmentId: string, key: string) =>
 
 const pageSize = 50;
 
-/** The employee's own payouts and what teammates have paid them, newest first. */
-export async function payoutsOf({ db }: Context, { id, userId }: Employment, cursor: string | undefined) {
-  const before = cursor === undefined ? Number.MAX_SAFE_INTEGER : Number(cursor);
+const findPage = prepared((db, { id, before }: { id: string; before: number }) => {
   const newest = db
     .selectFrom('payouts')
     .select('id')
@@ -80,19 +79,19 @@ export async function payoutsOf({ db }: Context, { id, userId }: Employment, cur
     .limit(pageSize + 1);
   const sent = newest.where('employmentId', '=', id);
   const received = newest.where('recipientId', '=', id).where('status', '=', 'paid');
-  const rows = await selectPayouts(db)
-    .where(
-      'payouts.id',
-      'in',
-      db
-        .selectFrom(sent.as('sent'))
-        .select('id')
-        .unionAll(db.selectFrom(received.as('received')).select('id')),
-    )
+  const both = db
+    .selectFrom(sent.as('sent'))
+    .select('id')
+    .unionAll(db.selectFrom(received.as('received')).select('id'));
+  return selectPayouts(db)
+    .where('payouts.id', '=', sql<string>`any(array(${both}))`)
     .orderBy('payouts.serial', 'desc')
-    .limit(pageSize + 1)
-    .execute();
+    .limit(pageSize + 1);
+});
 
+/** The employee's own payouts and what teammates have paid them, newest first. */
+export async function payoutsOf({ db }: Context, { id, userId }: Employment, cursor: string | undefined) {
+  const rows = await findPage(db, { id, before: Number(cursor ?? Number.MAX_SAFE_INTEGER) });
   const page = rows.slice(0, pageSize);
   return {
     items: page.map((row) => payoutView(row, userId)),

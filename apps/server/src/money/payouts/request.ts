@@ -9,10 +9,10 @@ import { prepared } from '../../platform/database/prepared.ts';
 import { isUuid } from '../../platform/database/sql.ts';
 import { Refusal } from '../../platform/errors.ts';
 import { enqueue } from '../../platform/jobs/jobs.ts';
-import { type Asker, type Employment, employmentOf } from '../../workplaces/employments.ts';
+import { type Employment, employmentOf } from '../../workplaces/employments.ts';
 import { type BalanceParams, selectBalance, standingFrom } from '../balance.ts';
 import { arrivalOf } from '../destinations.ts';
-import { lockOwnBalance } from '../locks.ts';
+import { lockOwnBalance, type SignedInAsker } from '../locks.ts';
 import { openPeriodOf } from '../position.ts';
 import { recordProcessor, type Services } from '../services.ts';
 import { type NamedPayout, payoutByKey, payoutView } from './payouts.ts';
@@ -20,7 +20,7 @@ import { blockedRefusal, checkAmount, checkDestination, checkRecipient } from '.
 import { firstCheckAfterMs } from './status.ts';
 
 interface Order {
-  asker: Asker;
+  asker: SignedInAsker;
   key: string;
   request: PayoutRequest;
 }

@@ -39,6 +39,7 @@ export function addPayoutRoutes(api: Api, services: Services): void {
   api.post(
     '/payouts',
     {
+      config: { checksSignIn: true },
       schema: {
         summary: 'Take tips early, or send some to a teammate',
         querystring: WorkplaceQuery,
@@ -48,7 +49,8 @@ export function addPayoutRoutes(api: Api, services: Services): void {
       },
     },
     async (request, reply) => {
-      const order = { asker: askerOf(request), key: request.headers['idempotency-key'], request: request.body };
+      const asker = { ...askerOf(request), sessionId: request.signedIn.sessionId };
+      const order = { asker, key: request.headers['idempotency-key'], request: request.body };
       const { payout, isNew } = await requestPayout(services, order);
       return reply.status(isNew ? 201 : 200).send(payout);
     },

@@ -5,33 +5,19 @@ import pg from 'pg';
 
 import type { Log } from '../log.ts';
 import { createDb, type Engine, typeParsers } from './engine.ts';
-import { statementNameOf } from './prepared.ts';
+import { pipelining } from './pipelining.ts';
 
 const reconnectDelayMs = 1000;
-
-/** Lets the server plan each hot statement once a connection. */
-function prepareHotStatements(client: pg.PoolClient): void {
-  const query = client.query.bind(client) as (...parts: unknown[]) => unknown;
-  Object.assign(client, {
-    query(text: unknown, ...rest: unknown[]) {
-      const name = typeof text === 'string' ? statementNameOf(text) : undefined;
-      return query(name ? { name, text } : text, ...rest);
-    },
-  });
-}
 
 export function openPostgres(url: string, connections: number, log: Log): Engine {
   const connection = { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };
   const types = new pg.TypeOverrides();
   for (const [oid, parse] of Object.entries(typeParsers)) types.setTypeParser(Number(oid), parse);
 
-  const pool = new pg.Pool({ ...connection, types, max: connections, idleTimeoutMillis: 60_000 });
+  const pool = new pg.Pool({ ...connection, types, pipeline: true, max: connections, idleTimeoutMillis: 60_000 });
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
-  pool.on('connect', (client) => {
-    // The query in flight gets the error too; without a listener it would end the process.
-    client.on('error', () => {});
-    prepareHotStatements(client);
-  });
+  // The query in flight gets the error too; without a listener it would end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
 
   const listeners = new Set<pg.Client>();
   let closed = false;
@@ -56,7 +42,7 @@ export function openPostgres(url: string, connections: number, log: Log): Engine
   }
 
   return {
-    db: createDb(new PostgresDialect({ pool })),
+    db: createDb(new PostgresDialect({ pool: pipelining(pool) })),
     forJobs: { db: { executeSql: (text, values) => pool.query(text, values) } },
     listen,
     maintain: () => Promise.resolve(),

@@ -11,13 +11,16 @@ class Placeholder {
 }
 
 const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(String(name)) });
-const statementNames = new Map<string, string>();
 
-export const statementNameOf = (sql: string) => statementNames.get(sql);
+/** A `write` returns no rows, so its caller can go on before it is answered. */
+type Kind = 'read' | 'write';
+const hotStatements = new Map<string, { name: string; kind: Kind }>();
 
-/** Has PostgreSQL plan this statement once a connection. Only for a text that never varies. */
-export function markHot(sql: string): string {
-  if (!statementNames.has(sql)) statementNames.set(sql, `s${statementNames.size}`);
+export const hotStatementOf = (sql: string) => hotStatements.get(sql);
+
+/** Has PostgreSQL plan this statement once a connection. Only for a quick one whose text never varies. */
+export function markHot(sql: string, kind: Kind): string {
+  if (!hotStatements.has(sql)) hotStatements.set(sql, { name: `s${hotStatements.size}`, kind });
   return sql;
 }
 
@@ -31,7 +34,7 @@ export function prepared<Params extends object, Row>(build: (db: Db, params: Par
   return async (db: Db, params: Params): Promise<Row[]> => {
     if (!compiled) {
       compiled = build(db, placeholders as Params).compile();
-      markHot(compiled.sql);
+      markHot(compiled.sql, compiled.query.kind === 'SelectQueryNode' ? 'read' : 'write');
     }
     const parameters = compiled.parameters.map((value) =>
       value instanceof Placeholder ? params[value.name as keyof Params] : value,

@@ -22,6 +22,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Every route needs an access token unless it says this. */
     public?: boolean;
+    /** The route's own first statement checks that the sign-in is alive, which saves a round trip. */
+    checksSignIn?: boolean;
   }
   interface FastifyRequest {
     signedIn: SignedIn;

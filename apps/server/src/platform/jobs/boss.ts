@@ -50,7 +50,8 @@ export async function startJobs(engine: Engine, log: Log, { worker }: { worker: 
         ...(collapses && { singletonKey: JSON.stringify(data) }),
         ...(delayMs > 0 && { startAfter: delayMs / 1000 }),
       }));
-      const executeSql = (text: string, values?: unknown[]) => fromKysely(db).executeSql(markHot(text), values);
+      const executeSql = (text: string, values?: unknown[]) =>
+        fromKysely(db).executeSql(markHot(text, 'write'), values);
       await boss.insert(name, rows, { db: { executeSql } });
       if (urgent) await sql`select pg_notify(${wakeChannel}, ${name})`.execute(db);
     },
