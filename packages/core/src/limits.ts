@@ -17,4 +17,6 @@ export const limits = {
   maxBankAccounts: 5,
   maxCashEditsPerShift: 20,
   maxQuestionsPerShift: 10,
+  maxFileMegabytes: 100,
+  maxFileLines: 600_000,
 } as const;

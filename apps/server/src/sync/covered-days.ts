@@ -4,7 +4,7 @@ import type { ShiftRecord } from '@tiptrack/core/feed';
 import type { Context } from '../platform/context.ts';
 import { anyOf } from '../platform/database/sql.ts';
 import { isConfirmed } from '../shifts/figures.ts';
-import type { DayProblem, Stored } from '../tip-systems/tip-system.ts';
+import { type DayProblem, dayProblemKey, type Stored } from '../tip-systems/tip-system.ts';
 import { periodsOf } from '../workplaces/periods.ts';
 import type { Workplace } from '../workplaces/workplaces.ts';
 import { setAside } from './set-aside.ts';
@@ -55,11 +55,10 @@ export async function setAsideForDays(
     return start <= date && date <= end && !present.has(shiftId);
   });
 
-  const keyOf = (date: string) => `tips of ${date}`;
-  const entries = [...Map.groupBy(problems, ({ date }) => keyOf(date))].map(([key, ofDay]) => {
+  const entries = [...Map.groupBy(problems, ({ date }) => dayProblemKey(date))].map(([key, ofDay]) => {
     const text = ofDay.map(({ problem }) => problem).join('; ');
     return { key, problem: text.slice(0, limits.maxMessageLength).replaceAll('\0', '').toWellFormed(), record: '' };
   });
-  const keys = [...eachDay(start, end).map(keyOf), ...gone.map(({ key }) => key)];
+  const keys = [...eachDay(start, end).map(dayProblemKey), ...gone.map(({ key }) => key)];
   await setAside(context, workplaceId, entries, { keys });
 }

@@ -40,7 +40,7 @@ export async function importFolder(outer: Context, { workplace, tally }: Pull): 
   for (const name of await finishedFiles(config.folder, outer.clock.now())) {
     try {
       const file = await readImportFile(path.join(config.folder, name));
-      const row = { workplaceId: workplace.id, name, digest: hash('sha256', file.text), at: outer.clock.now() };
+      const row = { workplaceId: workplace.id, name, digest: hash('sha256', file.bytes), at: outer.clock.now() };
       if (known.some((each) => each.name === name && each.digest === row.digest)) continue;
       const { added, changed } = await inTransaction(outer, async (context) => {
         const imported = await importFile(context, workplace, file);

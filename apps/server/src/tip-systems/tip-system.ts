@@ -86,3 +86,6 @@ export interface TipSystemContext {
 
 /** Its message names the cause for the operator, and holds no secret. */
 export class TipSystemError extends Error {}
+
+/** What a day's problems are set aside under. */
+export const dayProblemKey = (date: LocalDate) => `tips of ${date}`;

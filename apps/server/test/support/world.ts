@@ -87,7 +87,11 @@ export async function startWorld({
   /** Runs a command in this process and gives its JSON, or with `json: false` its text. Standard error goes to `warnings`. */
   async function run(name, input = {}) {
     const command = commands.find(({ usage }) => `${usage} `.startsWith(`${name} `));
-    const context = { ...server.services, warn: (line) => world.warnings.push(line), progress() {} };
+    const context = {
+      ...server.services,
+      warn: (line) => world.warnings.push(line),
+      progress: (line) => world.progress.push(line),
+    };
     const { text } = await command.execute(context, { json: true, cwd: dataDir, ...input });
     await settle();
     return input.json === false ? text : JSON.parse(text);
@@ -158,6 +162,7 @@ export async function startWorld({
     clock,
     jobs,
     warnings: [],
+    progress: [],
     nobody: createClient(() => server.url),
     run,
     settle,

@@ -88,7 +88,7 @@ describe.concurrent('beside a pot that a manager types in', () => {
   test.each([
     ['are not paid on top of a pot made of them', 16_605 + 4000, { cardTips: 0, provisional: null }],
     ['are paid where 7shifts counts both as earned', 16_605 + 18_450, { cardTips: 18_450, provisional: null }],
-    ['move no money where it does not say', 0, { provisional: 'awaitingApproval' }],
+    ['move no money where it does not say', 0, { provisional: 'inDoubt' }],
   ])('own tips %s', async (_name, earned, expected) => {
     await using vendor = await withPot(earned);
     expect((await vendor.pull())[101]).toMatchObject({ ...expected, lines: [{ kind: 'poolIn', amount: 16_605 }] });

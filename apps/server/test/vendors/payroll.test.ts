@@ -52,7 +52,7 @@ test('7shifts: a role in no pool is paid, pooled gratuity is wages, and a doubt 
 });
 
 test("Square: gratuities and external tips are paid, and the operator hears of what is nobody's", async () => {
-  const { vendor, payroll, listing } = await serverOn(fakeSquare, { noPools: true });
+  const { world, vendor, payroll, listing } = await serverOn(fakeSquare, { noPools: true });
   vendor.addTimecard('t1', jan(5, '17:00'), jan(5, '23:00'));
   vendor.addPayment('card', jan(5, '19:00'), 1000);
   vendor.addOrder('o1', ['card'], [serviceCharge(700)]);
@@ -62,6 +62,8 @@ test("Square: gratuities and external tips are paid, and the operator hears of w
 
   expect(await payroll()).toEqual({ ana: [1230, 700, 1900], shiftsLeftOut: 0 });
   expect(await listing()).toMatch(/tips of 2027-01-05: \$4\.50 .*online/);
+  await world.run('payroll', { period: '2027-01-05' });
+  expect(world.warnings).toContainEqual(expect.stringMatching(/^Check the tips of 2027-01-05: \$4\.50/));
 });
 
 test('Square: a tip is paid once after its timecard is deleted or moved', async () => {

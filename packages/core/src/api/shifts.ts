@@ -45,7 +45,7 @@ export const ruleFields = {
 export const TipRule = v.object({ ...ruleFields, workplaceId: v.string() });
 export type TipRule = v.InferOutput<typeof TipRule>;
 
-export const ProvisionalReason = v.picklist(['beforePooling', 'poolRunning', 'awaitingApproval']);
+export const ProvisionalReason = v.picklist(['beforePooling', 'poolRunning', 'awaitingApproval', 'inDoubt']);
 export type ProvisionalReason = v.InferOutput<typeof ProvisionalReason>;
 
 export const Shift = v.object({

@@ -26,6 +26,11 @@ export const en = {
       title: 'Pool still running',
       message: 'Your share can change until the pool closes. Until then you can’t take these tips early.',
     },
+    inDoubt: {
+      title: 'Needs a check',
+      message:
+        'The tip system’s figures for this shift don’t agree. A manager has to correct them before they’re paid.',
+    },
     awaitingApproval: {
       title: 'Awaiting approval',
       message: 'A manager still has to approve these hours. Until then you can’t take these tips early.',

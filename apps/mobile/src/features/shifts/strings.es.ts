@@ -28,6 +28,11 @@ export const es: typeof en = {
       title: 'Fondo aún abierto',
       message: 'Tu parte puede cambiar hasta que cierre el fondo. Mientras tanto no puedes cobrarla antes.',
     },
+    inDoubt: {
+      title: 'Por revisar',
+      message:
+        'Las cifras del sistema de propinas no cuadran en este turno. Un gerente debe corregirlas antes del pago.',
+    },
     awaitingApproval: {
       title: 'Por aprobar',
       message: 'Un gerente aún debe aprobar estas horas. Mientras tanto no puedes cobrar antes estas propinas.',

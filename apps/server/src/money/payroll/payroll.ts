@@ -1,7 +1,9 @@
-import { formatDecimal, StatementFigures } from '@tiptrack/core';
+import { eachDay, formatDecimal, StatementFigures } from '@tiptrack/core';
 import * as v from 'valibot';
 
 import { toCsv } from '../../platform/csv.ts';
+import { anyOf } from '../../platform/database/sql.ts';
+import { dayProblemKey } from '../../tip-systems/tip-system.ts';
 import type { Period } from '../../workplaces/periods.ts';
 import { type StaffMember, staffOf } from '../../workplaces/staff.ts';
 import { isTestMoney, type Services } from '../services.ts';
@@ -47,7 +49,20 @@ export async function payrollOf(services: Services, period: Period) {
     /** Leavers' statements, which went to payroll when they were written. */
     finalStatements: itemsOf(written.filter(({ final }) => final)),
     shiftsLeftOut: await unconfirmedShiftsIn(services, period),
+    problems: await problemsIn(services, period),
   };
+}
+
+/** What the tip system left unclear on these days, such as tips that are on nobody's shift. */
+async function problemsIn({ db }: Services, { workplaceId, start, end }: Period): Promise<string[]> {
+  const found = await db
+    .selectFrom('setAside')
+    .select(['key', 'problem'])
+    .where('workplaceId', '=', workplaceId)
+    .where('key', '=', anyOf(eachDay(start, end).map(dayProblemKey)))
+    .orderBy('key')
+    .execute();
+  return found.map(({ key, problem }) => `${key}: ${problem}`);
 }
 
 /** Shifts that are still open, or whose figures are provisional. They owe nothing until that changes. */
@@ -95,14 +110,15 @@ export function payrollCsv({ items, test }: Pick<Payroll, 'items' | 'test'>): st
   );
 }
 
-export function payrollRemarks({ shiftsLeftOut, finalStatements }: Payroll): string[] {
+export function payrollRemarks({ shiftsLeftOut, problems, finalStatements }: Payroll): string[] {
   const leavers = finalStatements.map((item) => item.displayName).join(', ');
   return [
     ...(shiftsLeftOut > 0
       ? [
-          `Not included: ${shiftsLeftOut} shift(s) that are open, await approval or have figures from before pooling. Once final, they come on a later statement.`,
+          `Not included: ${shiftsLeftOut} shift(s) that are open, await approval, are in doubt or have figures from before pooling. Once final, they come on a later statement.`,
         ]
       : []),
+    ...problems.map((problem) => `Check the ${problem}`),
     ...(leavers ? [`Not included, since a final statement was written on leaving: ${leavers}.`] : []),
   ];
 }

@@ -2,7 +2,7 @@ import { businessDayOf, type LocalDate } from '@tiptrack/core';
 import type { ShiftRecordInput } from '@tiptrack/core/feed';
 
 import type { DaysRead } from '../time-clock/days.ts';
-import { hoursWorked, inDoubt, isClocked, unclockedShift } from '../time-clock/shifts.ts';
+import { hoursWorked, isClocked, unclockedShift } from '../time-clock/shifts.ts';
 import { amountsOf } from './amounts.ts';
 import { gratuityPartsOf } from './gratuities.ts';
 import { ownerless } from './ownerless.ts';
@@ -119,7 +119,7 @@ export function shiftsFrom(reading: Reading): DaysRead {
   const records = drafts.map((draft) => ({
     ...draft.record,
     ...amountsOf(draft.takings, draft.rows, parts, reading.stored.paidOnShift(draft.record.date)),
-    ...(isHeld(draft) && { provisional: inDoubt }),
+    ...(isHeld(draft) && { provisional: 'inDoubt' as const }),
   }));
   return {
     records: [...records, ...unreportedShifts(drafts, reading)],

@@ -3,12 +3,17 @@ import type { ShiftRecordInput } from '@tiptrack/core/feed';
 import type { WorkplaceSettings } from '@tiptrack/core/settings';
 import * as v from 'valibot';
 
+import { keepsCash } from '../time-clock/shifts.ts';
 import { TipSystemError } from '../tip-system.ts';
 import { BadCell, readAmount, readClockIn, readDate, readHours, readName, readYesOrNo } from './cells.ts';
 import type { CsvConfig } from './index.ts';
 import { type Layout, roster, shiftLayouts } from './layouts.ts';
-import { readTable, type TableRow } from './table.ts';
+import { findHeader, readRows, type TableRow } from './table.ts';
 
+export interface CsvFile {
+  name: string;
+  bytes: Buffer;
+}
 export type Person = ReturnType<typeof personIn>;
 export type ShiftRow = ReturnType<typeof shiftIn>;
 
@@ -46,11 +51,12 @@ function shiftIn(row: TableRow, layout: Layout, fileName: string, settings: Work
     return { kind, amount: deductions.has(kind) ? -Math.abs(amount) : amount };
   });
   // A gratuity paid in cash went home with the rest of the cash, and must not be paid again.
-  const keepsCash = settings.paidOnShift === 'cash' || settings.paidOnShift === 'cashAndTipOuts';
   const tipOuts =
     settings.paidOnShift === 'cashAndTipOuts' ? lines.filter(({ kind }) => /^(pool|share)/.test(kind)) : [];
   const drawerByDefault =
-    keepsCash && cashServiceCharge !== 0 ? cashServiceCharge + sumOf(tipOuts, (line) => line.amount) : null;
+    keepsCash(settings.paidOnShift) && cashServiceCharge !== 0
+      ? cashServiceCharge + sumOf(tipOuts, (line) => line.amount)
+      : null;
 
   const record = {
     date: layout.required.clockIn ? row.read('clockIn', (cell) => readClockIn(cell, day, settings.dayStartsAt)) : day,
@@ -65,18 +71,26 @@ function shiftIn(row: TableRow, layout: Layout, fileName: string, settings: Work
   return { person: personIn(row), givenId: row.text('shiftId'), record };
 }
 
-/** A roster gives only people. Throws at the first cell that cannot be read. */
+/** A roster gives only people, and any other file only shifts. Each throws at the first cell that cannot be read. */
 export function readCsvFile(
-  fileName: string,
-  text: string,
+  { name, bytes }: CsvFile,
   { columns, afterPooling }: CsvConfig,
   settings: WorkplaceSettings,
 ) {
   const mapped: Layout[] = columns ? [{ name: 'Mapped', required: columns, beforePooling: !afterPooling }] : [];
-  const { layout, rows } = readTable(text, [...mapped, ...shiftLayouts]);
-  if (layout === roster) return { layout: layout.name, people: rows.map(personIn), shifts: [] };
-
-  // Toast books tips from online orders to a made-up employee.
-  const worked = rows.filter((row) => !/online ordering/i.test(row.read('name', readName)));
-  return { layout: layout.name, people: [], shifts: worked.map((row) => shiftIn(row, layout, fileName, settings)) };
+  const format = findHeader(bytes, [...mapped, ...shiftLayouts]);
+  const { layout } = format;
+  return {
+    layout: layout.name,
+    async *people() {
+      if (layout === roster) for await (const row of readRows(bytes, format)) yield personIn(row);
+    },
+    async *shifts() {
+      if (layout === roster) return;
+      for await (const row of readRows(bytes, format)) {
+        // Toast books tips from online orders to a made-up employee.
+        if (!/online ordering/i.test(row.read('name', readName))) yield shiftIn(row, layout, name, settings);
+      }
+    },
+  };
 }

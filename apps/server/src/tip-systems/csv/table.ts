@@ -1,4 +1,6 @@
-import { parse } from 'csv-parse/sync';
+import { Readable } from 'node:stream';
+
+import { parse } from 'csv-parse';
 
 import { messageOf } from '../../platform/errors.ts';
 import { TipSystemError } from '../tip-system.ts';
@@ -17,20 +19,33 @@ const keyOf = (header: string) => header.toLowerCase().replace(/[^\p{L}\d]/gu, '
 const missingFrom = (keys: readonly string[], { required }: Layout) =>
   Object.values(required).filter((header) => !keys.includes(keyOf(header)));
 
-function split(text: string, delimiter: string): string[][] {
-  const rows: string[][] = parse(text, {
+const chunkBytes = 65_536;
+
+function* chunksOf(bytes: Buffer) {
+  for (let from = 0; from < bytes.length; from += chunkBytes) yield bytes.subarray(from, from + chunkBytes);
+}
+
+async function* split(bytes: Buffer, delimiter: string): AsyncGenerator<string[]> {
+  const parser = parse({
+    bom: true,
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
     ltrim: delimiter !== '\t',
+    max_record_size: chunkBytes,
   });
-  return rows.map((cells) => cells.map((cell) => cell.trim()));
+  try {
+    for await (const cells of Readable.from(chunksOf(bytes)).pipe(parser))
+      yield (cells as string[]).map((cell) => cell.trim());
+  } catch (error) {
+    throw new TipSystemError(`It is not valid CSV: ${messageOf(error)}`);
+  }
 }
 
 /** The delimiter and the layout are the ones under which a row near the top is a header. */
-function findHeader(text: string, layouts: readonly Layout[]) {
-  const topLines = text.slice(0, 100_000).split(/\r\n|\n|\r/, headerSearchRows);
+export function findHeader(bytes: Buffer, layouts: readonly Layout[]) {
+  const topLines = bytes.toString('utf8', 0, 100_000).split(/\r\n|\n|\r/, headerSearchRows);
   const candidates = [',', ';', '\t'].flatMap((delimiter) =>
     topLines.flatMap((line) => {
       const keys = line.split(delimiter).map(keyOf);
@@ -60,26 +75,20 @@ function placesOf(header: readonly string[], layout: Layout): Map<string, number
   );
 }
 
-/** The rows below the header, without empty ones, totals and repeats of the header. */
-export function readTable(text: string, layouts: readonly Layout[]): { layout: Layout; rows: TableRow[] } {
-  const { delimiter, layout } = findHeader(text, layouts);
-  let all: string[][];
-  try {
-    all = split(text, delimiter);
-  } catch (error) {
-    throw new TipSystemError(`It is not valid CSV: ${messageOf(error)}`);
-  }
-  const headerAt = all.findIndex((cells) => missingFrom(cells.map(keyOf), layout).length === 0);
-  const header = all[headerAt];
-  if (!header) throw new TipSystemError('Its header could not be read. Check its quotation marks.');
+interface Format {
+  delimiter: string;
+  layout: Layout;
+}
+
+/** The reader gives nothing for an empty row, a total or a repeat of the header. */
+function rowReader(header: readonly string[], { delimiter, layout }: Format) {
   const places = placesOf(header, layout);
   const width = header.findLastIndex(Boolean) + 1;
 
-  const rows = all.slice(headerAt + 1).flatMap((cells, index): TableRow[] => {
-    const number = headerAt + index + 2;
+  return (cells: readonly string[], number: number): TableRow | undefined => {
     const first = cells.find(Boolean);
     if (!first || /^((grand|sub) ?)?totals?:?$/i.test(first) || header.every((name, place) => name === cells[place]))
-      return [];
+      return undefined;
     if (cells.slice(width).some(Boolean))
       throw new TipSystemError(
         `Row ${number} has more cells than the header. A value with "${delimiter}" in it needs quotation marks.`,
@@ -94,11 +103,23 @@ export function readTable(text: string, layouts: readonly Layout[]): { layout: L
       } catch (error) {
         if (!(error instanceof BadCell)) throw error;
         throw new TipSystemError(
-          `Row ${number}, column ${header?.[places.get(field) ?? -1]}: "${cellOf(field).slice(0, 40)}" ${error.message}.`,
+          `Row ${number}, column ${header[places.get(field) ?? -1]}: "${cellOf(field).slice(0, 40)}" ${error.message}.`,
         );
       }
     }
-    return [{ number, text: cellOf, read }];
-  });
-  return { layout, rows };
+    return { number, text: cellOf, read };
+  };
+}
+
+/** The rows below the header, one at a time. */
+export async function* readRows(bytes: Buffer, format: Format): AsyncGenerator<TableRow> {
+  let readRow: ReturnType<typeof rowReader> | undefined;
+  let number = 0;
+  for await (const cells of split(bytes, format.delimiter)) {
+    number++;
+    const row = readRow?.(cells, number);
+    if (row) yield row;
+    if (!readRow && missingFrom(cells.map(keyOf), format.layout).length === 0) readRow = rowReader(cells, format);
+  }
+  if (!readRow) throw new TipSystemError('Its header could not be read. Check its quotation marks.');
 }

@@ -12,7 +12,7 @@ import type { ShiftRecordInput } from '@tiptrack/core/feed';
 
 import { hourMs, minuteMs } from '../../platform/clock.ts';
 import { type DaysRead, daysSpanned } from '../time-clock/days.ts';
-import { hoursWorked, inDoubt, keepsCash, unclockedShift } from '../time-clock/shifts.ts';
+import { hoursWorked, keepsCash, unclockedShift } from '../time-clock/shifts.ts';
 import type { DayProblem, StoredDays, TipSystemContext } from '../tip-system.ts';
 import type { Timecard } from './shapes.ts';
 import type { Taking } from './takings.ts';
@@ -126,7 +126,7 @@ export function shiftsFrom(
   return {
     records: holdingNeighbours(all, unfinished, stored).map((shift) => ({
       ...withTakings(shift, byShift.get(shift.shiftId) ?? [], stored.paidOnShift(shift.date)),
-      provisional: !settings.noPools ? 'beforePooling' : missingOrderOf(shift) ? inDoubt : null,
+      provisional: !settings.noPools ? 'beforePooling' : missingOrderOf(shift) ? 'inDoubt' : null,
     })),
     problems: [...doubts, ...ownerless(takings, dayOf)],
   };

@@ -28,8 +28,5 @@ export const unclockedShift = (date: LocalDate, employeeRef: string) => ({
 
 export const isClocked = (shiftId: string) => !shiftId.startsWith(unclockedPrefix);
 
-/** The reason given for figures that the vendor's answers leave in doubt. A manager has to put them right there. */
-export const inDoubt = 'awaitingApproval' as const;
-
 /** Whether cash goes home on the night while payroll pays the rest. */
 export const keepsCash = (paidOnShift: PaidOnShift) => paidOnShift === 'cash' || paidOnShift === 'cashAndTipOuts';
