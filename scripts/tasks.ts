@@ -27,6 +27,11 @@ const tasks: Record<string, (args: string[]) => Promise<unknown>> = {
   async format() {
     await run('oxlint', ['--fix']).finally(() => run('oxfmt', []));
   },
+  simulate: () =>
+    run('vitest', ['run', 'simulation'], {
+      env: { SIMULATION_STEPS: process.env.SIMULATION_STEPS ?? '100000' },
+      output: 'terminal',
+    }),
   test: runChecks,
   web: buildWeb,
   native: (args) => buildNative(args, callerDir),

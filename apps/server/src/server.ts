@@ -32,6 +32,7 @@ import { chooseProcessor } from './processors/index.ts';
 import { createLocalProcessor } from './processors/local.ts';
 import type { PayoutProcessor } from './processors/processor.ts';
 import { addProfileRoutes } from './profile/routes.ts';
+import { addMetricsRoute } from './reports/metrics.ts';
 import { addInsightRoutes, addTaxRoutes } from './reports/routes.ts';
 import { remindOfTaxReports } from './reports/tax/reminder.ts';
 import { addShiftRoutes } from './shifts/routes.ts';
@@ -75,6 +76,7 @@ async function buildApi(services: Services): Promise<Api> {
   addInsightRoutes(api, services);
   addTaxRoutes(api, services);
   addWebhookRoutes(api, services);
+  addMetricsRoute(api, services);
   return api;
 }
 

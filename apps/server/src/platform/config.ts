@@ -41,6 +41,7 @@ const Variables = v.object({
   TRUST_PROXY: v.optional(v.string()),
   EXPO_PUSH: Switch,
   EXPO_ACCESS_TOKEN: v.optional(v.string()),
+  METRICS_TOKEN: v.optional(v.pipe(v.string(), v.minLength(16))),
   LOG_LEVEL: v.optional(v.picklist(['debug', 'info', 'warn', 'error', 'silent']), 'info'),
 });
 
@@ -73,6 +74,7 @@ export function readConfig(environment: Environment) {
     trustProxy: set.TRUST_PROXY,
     expoPush: set.EXPO_PUSH,
     expoAccessToken: set.EXPO_ACCESS_TOKEN,
+    metricsToken: set.METRICS_TOKEN,
     logLevel: set.LOG_LEVEL,
     /** For the variables that belong to one processor. */
     env,

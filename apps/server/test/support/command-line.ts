@@ -14,18 +14,18 @@ export function tiptrack(env, ...args) {
   });
 }
 
-/** Starts `tiptrack serve` or `tiptrack demo`, and waits for its address. */
+/** Starts `tiptrack serve`, `worker` or `demo`, and waits until it runs. */
 export async function spawnServer(env, ...args) {
   const child = spawn(process.execPath, [main, ...args], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'exit');
   for await (const line of createInterface(child.stdout)) {
     const url = /http:\/\/[\d.]+:\d+/.exec(line)?.[0];
-    if (!url) continue;
+    if (!url && !line.includes('worker is running')) continue;
     child.stdout.resume();
     return {
       url,
-      async stop() {
-        child.kill('SIGTERM');
+      async stop(signal = 'SIGTERM') {
+        child.kill(signal);
         return (await exited)[0];
       },
     };

@@ -49,6 +49,7 @@ export function manualJobs(clock) {
           [db, handlers] = [engine.db, given];
           return Promise.resolve();
         },
+        count: () => Promise.resolve([]),
         stop: () => Promise.resolve(),
       };
     },

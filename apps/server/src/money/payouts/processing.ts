@@ -85,6 +85,7 @@ export async function checkOverduePayouts(services: Services): Promise<void> {
     .select('id as payoutId')
     .where('checkAt', '<=', services.clock.now())
     .orderBy('checkAt')
+    .orderBy('serial')
     .limit(maxChecksPerSweep)
     .execute();
   await enqueue(services, 'check-payout', overdue);

@@ -65,6 +65,17 @@ export async function startJobs(engine: Engine, log: Log, { worker }: { worker: 
       await engine.listen(wakeChannel, (name) => pumps.get(name)?.wake());
     },
 
+    // pg-boss's own counts stand still when no worker runs, which is when they matter most.
+    async count() {
+      const { rows } = await sql<{ name: string; waiting: number; failed: number }>`
+        select queues.name,
+          count(*) filter (where state < 'active' and start_after <= pgboss.job_now()) as waiting,
+          count(*) filter (where state in ('retry', 'failed')) as failed
+        from unnest(${jobNames}::text[]) as queues (name) left join pgboss.job using (name)
+        group by 1`.execute(engine.db);
+      return rows;
+    },
+
     async stop() {
       await Promise.all([...pumps.values()].map((pump) => pump.stop()));
       await boss.stop({ close: false });

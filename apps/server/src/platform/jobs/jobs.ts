@@ -69,6 +69,8 @@ export const jobNames = Object.keys(queues) as JobName[];
 export interface Jobs {
   add(db: Db, name: JobName, jobs: readonly object[], delayMs: number): Promise<void>;
   work(handlers: JobHandlers): Promise<void>;
+  /** For every queue. */
+  count(): Promise<{ name: string; waiting: number; failed: number }[]>;
   /** Lets running jobs finish. */
   stop(): Promise<void>;
 }
