@@ -54,7 +54,8 @@ export async function startPostgres({ settings = {} }: { settings?: PostgresSett
   };
 }
 
-function findPostgres(): string {
+/** The folder of its programs. */
+export function findPostgres(): string {
   const installed = [...findOnPath('initdb'), ...globSync('/usr/lib/postgresql/*/bin/initdb')];
   const binDir =
     installed.map((initdb) => dirname(realpathSync(initdb))).find(holdsUsableServer) ??

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-const main = path.join(import.meta.dirname, '../../src/cli/main.ts');
+export const main = path.join(import.meta.dirname, '../../src/cli/main.ts');
 
 /** Runs `tiptrack` as an operator would, and gives `{ status, stdout, stderr }`. */
 export function tiptrack(env, ...args) {

@@ -183,8 +183,12 @@ export async function startWorld({
       await jobs.runScheduled();
       await settle();
     },
+    /** Stops the servers and feeds, and keeps the data. */
+    async stop() {
+      for (const part of opened.splice(0).toReversed()) await part.close();
+    },
     async close() {
-      for (const part of opened.toReversed()) await part.close();
+      await world.stop();
       await database?.drop();
       await rm(dataDir, { recursive: true, force: true });
     },
