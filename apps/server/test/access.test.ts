@@ -20,6 +20,9 @@ test("every route keeps everyone else out of Ana's wages", async () => {
     stranger: await world.signUp('zoe'),
   };
 
+  const signedOut = await world.signUp('meg');
+  await signedOut.post('/auth/logout', signedOut.tokens);
+
   await world.shifts({ cardTips: 87_654 });
   const { body: bank } = await ana.post(`/destinations?workplace=${world.workplaceId}`, {
     label: 'Secret bank',
@@ -70,6 +73,7 @@ test("every route keeps everyone else out of Ana's wages", async () => {
     const call = (client) =>
       client.send(method, path, ['GET', 'DELETE'].includes(method) ? undefined : body, { 'idempotency-key': 'k' });
     expect([route, (await call(world.nobody)).status]).toEqual([route, 401]);
+    expect([route, method === 'GET' || (await call(signedOut)).status === 401]).toEqual([route, true]);
     if (route === '/events') continue;
 
     for (const [who, client] of Object.entries(others)) {

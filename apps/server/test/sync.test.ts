@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { addWorkplace, parseWorkplaceFile } from '../src/sync/connect.ts';
 import { minute, openWorld } from './support/index.ts';
 
 async function withAna(options = {}) {
@@ -184,4 +185,34 @@ test('connecting names what is wrong, stores no secret in the clear, and never h
     { lastSync: '2027-01-07T18:00:00.000Z', withoutAccount: { length: 3 } },
   ]);
   expect(JSON.stringify(await world.db.selectFrom('workplaces').selectAll().execute())).not.toContain(tipSystem.token);
+});
+
+test('two commands that connect the same tip system at once make one workplace', async () => {
+  const world = await openWorld();
+  const tipSystem = { kind: 'csv', folder: world.dataDir };
+  const file = parseWorkplaceFile({ ...world.file, tipSystem }, 'test');
+  const outcomes = await Promise.allSettled([addWorkplace(world.services, file), addWorkplace(world.services, file)]);
+  expect(outcomes.map(({ status }) => status).toSorted()).toEqual(['fulfilled', 'rejected']);
+});
+
+test.for(['webhook', 'command'])('a tip system that hangs keeps no other waiting, by %s', async (way) => {
+  const world = await openWorld({ live: true });
+  const other = await world.addWorkplace({ name: 'Other' });
+  const ana = await world.signUp('ana');
+  const { promise: hanging, resolve: answer } = Promise.withResolvers();
+  world.feed.intercept = () => hanging;
+  other.feed.put(other.record({ cardTips: 1234 }));
+
+  const started = way === 'command' ? world.run('sync') : world.webhook().then(other.webhook);
+  await expect
+    .poll(() => ana.read(`/shifts?workplace=${other.workplaceId}`), { timeout: 20_000 })
+    .toMatchObject({ items: [{ net: 1234 }] });
+  answer();
+  await started;
+});
+
+test('a feed page past the limit is refused with its cause', async () => {
+  const world = await openWorld();
+  world.feed.put({ padding: 'x'.repeat(68_000_000) });
+  expect((await world.sync()).error).toContain('too large');
 });

@@ -4,13 +4,14 @@ import { addDays, businessDayOf, earlierOf, laterOf, type LocalDate, periodAroun
 import { WorkplaceSettings } from '@tiptrack/core/settings';
 import * as v from 'valibot';
 
+import { digestOf } from '../accounts/tokens.ts';
 import type { Services } from '../money/services.ts';
 import { announce } from '../notifications/announce.ts';
 import { inTransaction } from '../platform/context.ts';
 import { OperatorError, parseForOperator } from '../platform/errors.ts';
 import { sourceOf, TipSystemConfig } from '../tip-systems/index.ts';
 import { ensurePeriods, ensurePeriodsThrough } from '../workplaces/periods.ts';
-import { allWorkplaces, lockWorkplace, type Settings, todayAt, type Workplace } from '../workplaces/workplaces.ts';
+import { lockWorkplace, type Settings, todayAt, type Workplace } from '../workplaces/workplaces.ts';
 import { applyNewSettings } from './new-settings.ts';
 import { openTipSystem, tipSystemConfigOf } from './tip-system-of.ts';
 
@@ -26,14 +27,13 @@ export function parseWorkplaceFile(json: unknown, source: string): WorkplaceFile
 
 /** Tries the tip system before anything is stored, and gives the columns that describe it. */
 async function testConnection(services: Services, settings: Settings, config: TipSystemConfig, ownId?: string) {
-  const source = sourceOf(config, settings);
-  const twin = (await allWorkplaces(services)).find(
-    (other) =>
-      other.id !== ownId &&
-      other.tipSystemKind === config.kind &&
-      sourceOf(tipSystemConfigOf(services, other), other.settings) === source,
-  );
-  if (twin)
+  const sourceDigest = digestOf(services.keys, 'source', `${config.kind} ${sourceOf(config, settings)}`);
+  const twin = await services.db
+    .selectFrom('workplaces')
+    .select('id')
+    .where('sourceDigest', '=', sourceDigest)
+    .executeTakeFirst();
+  if (twin && twin.id !== ownId)
     throw new OperatorError(
       `This is already connected, as workplace ${twin.id}. Change it with \`tiptrack workplace update\`.`,
     );
@@ -54,6 +54,7 @@ async function testConnection(services: Services, settings: Settings, config: Ti
     settings: JSON.stringify(settings),
     tipSystemKind: config.kind,
     tipSystemSealed: services.keys.seal(config),
+    sourceDigest,
     live,
     cashEditsGoTo: takesEdits ? ('tipSystem' as const) : ('manager' as const),
   };

@@ -1,4 +1,7 @@
+import pMap from 'p-map';
+
 import { messageOf } from '../../platform/errors.ts';
+import { queues } from '../../platform/jobs/jobs.ts';
 import { problemsAt } from '../../sync/set-aside.ts';
 import { syncNow } from '../../sync/sync.ts';
 import { allWorkplaces, workplaceById } from '../../workplaces/workplaces.ts';
@@ -31,13 +34,11 @@ export const syncCommand = defineCommand({
   summary: 'Pull from the tip systems now',
   input: {},
   async run(context, { workplace }) {
-    const items = [];
-    for (const { id, settings } of workplace
-      ? [await workplaceById(context, workplace)]
-      : await allWorkplaces(context)) {
-      items.push(await syncAndReport(context, id, settings.name));
-    }
-    return { items };
+    const workplaces = workplace ? [await workplaceById(context, workplace)] : await allWorkplaces(context);
+    const { concurrency } = queues.sync;
+    return {
+      items: await pMap(workplaces, ({ id, settings }) => syncAndReport(context, id, settings.name), { concurrency }),
+    };
   },
   print: ({ items }) => items.map(describeSync).join('\n') || 'No workplace is connected yet.',
   hasFailed: ({ items }) => items.some(({ error }) => error !== null),

@@ -93,6 +93,8 @@ interface Workplaces {
   settings: Json<WorkplaceSettings & { startsOn: LocalDate }>;
   tipSystemKind: string;
   tipSystemSealed: string;
+  /** Of where its shifts come from, so that no two workplaces pay the same ones. */
+  sourceDigest: string;
   live: boolean;
   cashEditsGoTo: CashEdit['sentTo'];
   paused: Generated<boolean>;

@@ -49,6 +49,7 @@ const workplaces = [
     settings jsonb not null,
     tip_system_kind text not null,
     tip_system_sealed text not null,
+    source_digest text not null unique,
     live boolean not null,
     cash_edits_go_to text not null,
     paused boolean not null default false,
