@@ -48,6 +48,7 @@ function settingsAround(now: Date) {
  *
  * By default time stands still at `now`, and jobs run only in `settle`, `advance` and `tick`.
  * With `live`, the clock is the real one and pg-boss runs the jobs. `settings: null` connects no workplace.
+ * `before` may fill the database before the server opens it.
  */
 export async function startWorld({
   now = thursdayNoon,
@@ -56,6 +57,7 @@ export async function startWorld({
   settings = {},
   env = {},
   server: parts = {},
+  before = (_environment) => Promise.resolve(),
 } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'tiptrack-'));
   const database = embedded ? undefined : await createDatabase();
@@ -72,6 +74,7 @@ export async function startWorld({
     ...env,
   };
   const opened = [];
+  await before(environment);
 
   /** Another process's worth of server on the same database. */
   async function startAnother({ worker = false, env: more = {} } = {}) {
