@@ -1,4 +1,4 @@
-import { timingSafeEqual, hash } from 'node:crypto';
+import { hash, timingSafeEqual } from 'node:crypto';
 
 import { businessDayOf } from '@tiptrack/core';
 import { Gauge, Registry } from 'prom-client';

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { laterOf, limits, type LocalDate, sumOf, ZERO, cents } from '@tiptrack/core';
+import { cents, laterOf, limits, type LocalDate, sumOf, ZERO } from '@tiptrack/core';
 import type { ShiftRecord } from '@tiptrack/core/feed';
 
 import { announce } from '../notifications/announce.ts';

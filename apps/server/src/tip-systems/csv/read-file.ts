@@ -82,10 +82,10 @@ export function readCsvFile(
   const { layout } = format;
   return {
     layout: layout.name,
-    async *people() {
+    people: async function* () {
       if (layout === roster) for await (const row of readRows(bytes, format)) yield personIn(row);
     },
-    async *shifts() {
+    shifts: async function* () {
       if (layout === roster) return;
       for await (const row of readRows(bytes, format)) {
         // Toast books tips from online orders to a made-up employee.
