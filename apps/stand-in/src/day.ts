@@ -14,7 +14,7 @@ const cardFeePercent = 2.5;
 const lateTipCents = 500;
 
 /** Dice that fall the same for the same name. */
-export const dice = (name: string) => (what: string, low: number, high: number) =>
+const dice = (name: string) => (what: string, low: number, high: number) =>
   low + (hash('sha256', `${name} ${what}`, 'buffer').readUInt32BE() / 2 ** 32) * (high - low);
 
 export function checkOf(name: string, at: Date, largestSales: number): Check {

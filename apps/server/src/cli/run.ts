@@ -10,7 +10,7 @@ import type { Output, Reporter } from './command.ts';
 import { commands } from './commands/index.ts';
 import { acceptCommands, type Invocation, runInServer } from './socket.ts';
 
-export function execute(services: Services, { usage, input }: Invocation, reporter: Reporter): Promise<Output> {
+function execute(services: Services, { usage, input }: Invocation, reporter: Reporter): Promise<Output> {
   const command = commands.find((each) => each.usage === usage);
   if (!command) throw new OperatorError('The running server is of another version, and lacks this command.');
   return command.execute({ ...services, ...reporter }, input);

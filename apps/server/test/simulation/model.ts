@@ -1,7 +1,7 @@
 // The money rules from first principles. It imports nothing, so it shares no code with the product.
 
 export const terms = { limitPercent: 80, dailyLimit: 25_000 };
-export const total = (items, amountOf) => items.reduce((sum, item) => sum + amountOf(item), 0);
+const total = (items, amountOf) => items.reduce((sum, item) => sum + amountOf(item), 0);
 export const weekOf = (day) => Math.floor(day / 7);
 
 const dayMs = 86_400_000;

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 /** An instant in January 2027 on a clock in Chicago: `jan(5, '17:00')`. */
 export const jan = (day, time) => new Date(`2027-01-${String(day).padStart(2, '0')}T${time}-06:00`).toISOString();
 
-export const harborGrill = {
+const harborGrill = {
   name: 'Harbor Grill',
   timezone: 'America/Chicago',
   payPeriodType: 'weekly',
