@@ -1,4 +1,4 @@
-import Table from 'cli-table3';
+import { markdownTable } from 'markdown-table';
 
 import type { Reporter } from './command.ts';
 
@@ -8,15 +8,9 @@ export const plain = (text: string) => text.replace(/[^\P{Cc}\n\r\t]|\r(?!\n)/gu
 const isFigure = (cell: string | undefined) => /^−?\$?[\d,.]+$/.test(cell ?? '');
 
 export function table(head: readonly string[], rows: readonly (readonly string[])[]): string {
-  const drawn = new Table({
-    head: [...head],
-    colAligns: head.map((_, column) =>
-      rows.length > 0 && rows.every((row) => isFigure(row[column])) ? 'right' : 'left',
-    ),
-    style: { head: [], border: [], compact: true },
-  });
-  for (const row of rows) drawn.push(row.map((cell) => cell.replace(/\p{Cc}/gu, ' ')));
-  return drawn.toString();
+  const align = head.map((_, column) => (rows.length > 0 && rows.every((row) => isFigure(row[column])) ? 'r' : ''));
+  const cells = rows.map((row) => row.map((cell) => cell.replace(/\p{Cc}/gu, ' ').replaceAll('|', '\\|')));
+  return markdownTable([head, ...cells], { align });
 }
 
 const quietProgressMs = 2000;
