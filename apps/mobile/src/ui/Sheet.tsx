@@ -44,7 +44,11 @@ function Panel({ title, onClose, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.scrim, { backgroundColor: colors.scrim }]}
+    >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={{ flex: 1, minHeight: insets.top + size.target }} />
       <View style={[styles.panel, { backgroundColor: colors.ground, borderColor: colors.accent }]}>
         <Inline style={styles.heading}>

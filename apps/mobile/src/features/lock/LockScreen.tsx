@@ -8,9 +8,9 @@ import { FingerprintPatternIcon } from '../../ui/icons';
 import { PlateScreen } from '../../ui/PlateScreen';
 import { Screen } from '../../ui/Screen';
 import { SignPlate } from '../../ui/SignPlate';
-import { PasswordCheck } from './PasswordCheck';
 import { useBestProof } from './setting';
 import { useLockStrings } from './strings';
+import { usePasswordCheck } from './usePasswordCheck';
 
 const maxFailures = 3;
 
@@ -19,9 +19,15 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   const proof = useBestProof();
   if (!proof) return <PlateScreen keyline title={t('locked')} />;
   if (proof !== 'password') return <DeviceLock hasBiometrics={proof === 'biometrics'} onUnlock={onUnlock} />;
+  return <PasswordLock onUnlock={onUnlock} />;
+}
+
+function PasswordLock({ onUnlock }: { onUnlock: () => void }) {
+  const t = useLockStrings();
+  const { field, button } = usePasswordCheck(t('unlock'), onUnlock);
   return (
-    <Screen band={<SignPlate title={t('locked')} />}>
-      <PasswordCheck label={t('unlock')} onPass={onUnlock} />
+    <Screen band={<SignPlate title={t('locked')} />} footer={button}>
+      {field}
       <Button label={t('signOut')} variant="quiet" onPress={signOut} />
     </Screen>
   );

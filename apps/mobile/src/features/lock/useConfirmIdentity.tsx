@@ -4,8 +4,8 @@ import { create } from 'zustand';
 import { askDevice, bestProof } from '../../platform/biometrics';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { PasswordCheck } from './PasswordCheck';
 import { useLockStrings } from './strings';
+import { usePasswordCheck } from './usePasswordCheck';
 
 /** Whoever waits for the password sheet's answer. */
 const useAsking = create<{ resolve?: (confirmed: boolean) => void }>(() => ({}));
@@ -31,14 +31,19 @@ export function useConfirmIdentity(): () => Promise<boolean> {
 }
 
 export function PasswordSheet() {
-  const t = useLockStrings();
   const isAsking = useAsking(({ resolve }) => resolve !== undefined);
   useEffect(() => () => answer(false), []);
-  if (!isAsking) return null;
+  return isAsking ? <Asking /> : null;
+}
+
+function Asking() {
+  const t = useLockStrings();
+  const { field, button } = usePasswordCheck(t('confirm.button'), () => answer(true));
   return (
     <Sheet visible title={t('confirm.title')} onClose={() => answer(false)}>
       <Text color="inkSoft">{t('confirm.message')}</Text>
-      <PasswordCheck label={t('confirm.button')} onPass={() => answer(true)} />
+      {field}
+      {button}
     </Sheet>
   );
 }

@@ -4,12 +4,11 @@ import { useState } from 'react';
 import { api, NoContent } from '../../platform/api';
 import { useProblemText } from '../../platform/problems';
 import { Button } from '../../ui/Button';
-import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { useLockStrings } from './strings';
 
-/** Asks for the account's password, and has the server check it. */
-export function PasswordCheck({ label, onPass }: { label: string; onPass: () => void }) {
+/** Asks for the account's password, and has the server check it. The caller places the field and the button. */
+export function usePasswordCheck(label: string, onPass: () => void) {
   const t = useLockStrings();
   const problemText = useProblemText();
   const [password, setPassword] = useState('');
@@ -22,8 +21,8 @@ export function PasswordCheck({ label, onPass }: { label: string; onPass: () => 
     if (password) check.mutate(undefined, { onSuccess: onPass });
   }
 
-  return (
-    <Stack gap="lg">
+  return {
+    field: (
       <TextField
         autoFocus
         secureTextEntry
@@ -35,7 +34,7 @@ export function PasswordCheck({ label, onPass }: { label: string; onPass: () => 
         onSubmitEditing={submit}
         error={isMissing ? t('passwordMissing') : check.error && problemText(check.error)}
       />
-      <Button label={label} busy={check.isPending} onPress={submit} />
-    </Stack>
-  );
+    ),
+    button: <Button label={label} busy={check.isPending} onPress={submit} />,
+  };
 }
