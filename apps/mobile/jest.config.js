@@ -21,6 +21,4 @@ module.exports = {
   testTimeout: 120_000,
   // The app runs on real timers and a real server, outside React's `act`, which warns at every update.
   silent: true,
-  // An app that a test has quit may leave timers behind, which on a phone die with its process.
-  forceExit: true,
 };

@@ -31,6 +31,15 @@ export async function launch() {
   Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
   AppState.addEventListener = (_, listener) => listen('appState', listener);
 
+  // The cache's writer waits for a time of day, which is far off once a test's clock is put back. On a phone that timer
+  // dies with the app, and here it must not keep Jest running.
+  require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+    setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+    clearTimeout,
+    setInterval,
+    clearInterval,
+  });
+
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
   library = require('@testing-library/react-native/pure');
   require('react-native-gesture-handler/jestSetup');
@@ -61,7 +70,7 @@ export async function signIn({ email, password }, { lock = false } = {}) {
   await type('Password', password);
   await press('Sign in');
   await press(lock ? /^Lock with/ : 'Not now');
-  if (lock) await answerPrompt(1);
+  if (lock && phone.securityLevel > 0) await answerPrompt(1);
   await see('$80.00');
 }
 

@@ -1,5 +1,5 @@
 // The device modules, and nothing else, are faked. Their state is in phone.ts.
-import { listen as mockListen, phone as mockPhone } from './phone';
+import { frame as mockFrame, insets as mockInsets, listen as mockListen, phone as mockPhone } from './phone';
 
 jest.mock('@react-native-async-storage/async-storage', () => {
   const { app } = mockPhone;
@@ -53,10 +53,13 @@ jest.mock('expo-notifications', () => ({
   PermissionStatus: { UNDETERMINED: 'undetermined' },
   setNotificationHandler() {},
   async setNotificationChannelAsync() {},
-  async unregisterForNotificationsAsync() {},
+  unregisterForNotificationsAsync: async () => void (mockPhone.pushToken = null),
   getPermissionsAsync: async () => ({ granted: false, status: 'undetermined' }),
   requestPermissionsAsync: async () => ({ granted: mockPhone.allowsNotifications }),
-  getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[test]' }),
+  async getExpoPushTokenAsync() {
+    if (!mockPhone.pushToken) throw new Error('The push service did not answer.');
+    return { data: mockPhone.pushToken };
+  },
   scheduleNotificationAsync: async (request) => mockPhone.tray.push({ request }),
   getPresentedNotificationsAsync: async () => mockPhone.tray,
   dismissNotificationAsync: async (id) =>
@@ -65,6 +68,22 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: () => mockPhone.lastTap,
   clearLastNotificationResponse: () => (mockPhone.lastTap = null),
   addNotificationResponseReceivedListener: (listener) => mockListen('tap', listener),
+}));
+
+jest.mock('expo-haptics', () => {
+  async function vibrate(kind = 'tap') {
+    if (!mockPhone.canVibrate) throw new Error('This phone has no motor.');
+    mockPhone.vibrations.push(kind);
+  }
+  return { ...jest.requireActual('expo-haptics'), selectionAsync: vibrate, notificationAsync: vibrate };
+});
+
+// The files are in the memory that jest-expo puts behind expo-file-system.
+jest.mock('expo-sharing', () => ({
+  async shareAsync(uri, { mimeType }) {
+    const { File } = require('expo-file-system');
+    mockPhone.shared.push({ uri, mimeType, content: Buffer.from(await new File(uri).bytes()).toString() });
+  },
 }));
 
 jest.mock('expo-crypto', () => ({ getRandomBytes: (count) => require('node:crypto').randomBytes(count) }));
@@ -88,6 +107,13 @@ jest.mock('expo/fetch', () => ({
     }),
 }));
 
+// For a file, Node's sockets give axios a Buffer, where the phone's XMLHttpRequest gives it an ArrayBuffer.
+jest.mock('axios', () => {
+  const axios = jest.requireActual('axios');
+  axios.defaults.transformResponse.push((data) => (Buffer.isBuffer(data) ? Uint8Array.from(data).buffer : data));
+  return axios;
+});
+
 const realNow = Date.now;
 Date.now = () => realNow() + mockPhone.clockAheadMs;
 
@@ -96,7 +122,14 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `tiptrack://${path}`,
   addEventListener: () => ({ remove() {} }),
 }));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-safe-area-context', () => {
+  const { SafeAreaProvider, ...rest } = require('react-native-safe-area-context/jest/mock').default;
+  const initialMetrics = { frame: mockFrame, insets: mockInsets };
+  return {
+    ...rest,
+    SafeAreaProvider: (props) => require('react').createElement(SafeAreaProvider, { ...props, initialMetrics }),
+  };
+});
 // There is no UI thread to bind gestures to.
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),

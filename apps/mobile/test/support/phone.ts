@@ -1,3 +1,7 @@
+/** The screen, and what the status bar and the home bar take of it. */
+export const frame = { x: 0, y: 0, width: 390, height: 844 };
+export const insets = { top: 59, bottom: 34, left: 0, right: 0 };
+
 const newPhone = () => ({
   disk: new Map<string, string>(),
   keychain: new Map<string, string>(),
@@ -13,6 +17,12 @@ const newPhone = () => ({
   allowsNotifications: true,
   tray: [],
   lastTap: null,
+  /** What Expo's push service calls this phone. With null it cannot be reached. */
+  pushToken: 'ExponentPushToken[first]',
+  vibrations: [],
+  canVibrate: true,
+  /** What was handed to the share sheet, as `{ uri, mimeType, content }`. */
+  shared: [],
   /** The running app's listeners. A restart replaces this object, and the dead app's writes are then lost. */
   app: { appState: new Set<any>(), network: new Set<any>(), tap: new Set<any>() },
 });

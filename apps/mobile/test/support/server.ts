@@ -25,6 +25,9 @@ function call(name, ...input) {
 
 export const advanceServer = (ms) => call('advance', ms);
 
+/** The remote pushes that the server has sent since the last call. */
+export const takePushes = () => call('pushed');
+
 /** Someone new, with $80 available. `does` calls a method of her own API client, as from another device. */
 export async function hire() {
   const name = `person${++hired}`;
@@ -32,7 +35,7 @@ export async function hire() {
     ...(await call('hire', name)),
     name,
     does: (method, ...input) => call('as', name, method, ...input),
-    earns: (cardTips) => call('shifts', { employeeRef: name, cardTips }),
+    earns: (cardTips, fields = {}) => call('shifts', { employeeRef: name, cardTips, ...fields }),
   };
 }
 

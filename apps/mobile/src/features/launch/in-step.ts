@@ -34,9 +34,10 @@ export function useNewBusinessDay(workplace: Workplace | undefined) {
     if (!workplace) return;
     let timer: ReturnType<typeof setTimeout>;
     const wait = () => {
-      const tomorrow = startOfBusinessDay(addDays(businessDayOf(new Date(), workplace), 1), workplace);
+      const now = new Date();
+      const tomorrow = startOfBusinessDay(addDays(businessDayOf(now, workplace), 1), workplace);
       // A little late, in case this clock is ahead of the server's.
-      timer = setTimeout(turn, tomorrow.getTime() - Date.now() + 5000);
+      timer = setTimeout(turn, tomorrow.getTime() - now.getTime() + 5000);
     };
     const turn = () => {
       void refetchTopics(['shifts', 'money']);
