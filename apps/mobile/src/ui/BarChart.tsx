@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Text } from './Text';
-import { radius, space, useColors } from './theme';
+import { radius, space, useColors, weekWide } from './theme';
 
 export interface Bar {
   key: string;
@@ -33,7 +33,13 @@ export function BarChart({ bars, height = 120, selectedKey, onSelect }: BarChart
   const scale = height / (highest + deepest);
 
   return (
-    <View style={[styles.chart, bars.some((bar) => bar.figure) && styles.roomForFigures]}>
+    <View
+      style={[
+        styles.chart,
+        (onSelect || bars.length === 7) && weekWide,
+        bars.some((bar) => bar.figure) && styles.roomForFigures,
+      ]}
+    >
       {bars.map((bar) => {
         const selected = bar.key === selectedKey;
         const live = Math.max(0, Math.min(bar.live ?? 0, bar.value));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount } from './Amount';
+import { useWordsBesideAmount } from './large-text';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 import { space, useColors } from './theme';
@@ -41,10 +42,11 @@ interface BillLineProps extends Sum {
 }
 
 export function BillLine({ label, cents, detail, signed, onPress, children }: BillLineProps) {
+  const labelRoom = useWordsBesideAmount();
   const content = (
     <Stack accessible={!onPress} style={styles.line}>
-      <Inline spread align="baseline" gap="lg">
-        <Text style={styles.label}>{label}</Text>
+      <Inline spread wrap align="baseline" gap="lg" style={{ rowGap: 0 }}>
+        <Text style={labelRoom}>{label}</Text>
         <Amount cents={cents} signed={signed} />
       </Inline>
       {detail ? <Text variant="small">{detail}</Text> : null}

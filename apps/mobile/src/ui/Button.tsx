@@ -34,6 +34,7 @@ interface ButtonProps {
 export function Button({ label, variant = 'primary', icon, compact, fill, busy, disabled, ...props }: ButtonProps) {
   const colors = useColors();
   const look: Look = disabled ? { ink: 'inkSoft', fill: variant === 'quiet' ? undefined : 'tint' } : looks[variant];
+  const isFlush = compact && variant === 'quiet';
   return (
     <Pressable
       role="button"
@@ -43,7 +44,7 @@ export function Button({ label, variant = 'primary', icon, compact, fill, busy, 
       style={({ pressed }) => [
         styles.button,
         compact && styles.compact,
-        compact && variant === 'quiet' && styles.flush,
+        isFlush && styles.flush,
         fill && styles.fill,
         look.fill && { backgroundColor: colors[look.fill] },
         look.border && { borderWidth: 1.5, borderColor: colors[look.border] },
@@ -55,7 +56,12 @@ export function Button({ label, variant = 'primary', icon, compact, fill, busy, 
       ) : (
         icon && <Icon glyph={icon} color={look.ink} size={compact ? 18 : 20} />
       )}
-      <Text variant={compact ? 'smallStrong' : 'strong'} color={look.ink} align="center" style={styles.label}>
+      <Text
+        variant={compact ? 'smallStrong' : 'strong'}
+        color={look.ink}
+        align={isFlush ? 'left' : 'center'}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { pageColumn } from './ScreenFrame';
@@ -11,7 +11,7 @@ interface PlateScreenProps {
   title: string;
   message?: string;
   keyline?: boolean;
-  /** At the bottom, under the thumb. */
+  /** At the bottom, under the thumb, however large the text. */
   children?: ReactNode;
 }
 
@@ -21,13 +21,17 @@ export function PlateScreen({ children, keyline = false, ...words }: PlateScreen
   const { top, bottom } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingBottom: bottom + space.gutter };
   return (
-    <ScrollView style={{ backgroundColor: colors.field }} contentContainerStyle={[pageColumn, styles.page, insets]}>
+    <View style={[styles.screen, insets, { backgroundColor: colors.field }]}>
       <OnField>
-        <SignPlate fill keyline={keyline} {...words} />
-        <Stack gap="sm">{children}</Stack>
+        <ScrollView tabIndex={0} contentContainerStyle={[pageColumn, styles.words]}>
+          <SignPlate fill keyline={keyline} {...words} />
+        </ScrollView>
+        <Stack gap="sm" style={pageColumn}>
+          {children}
+        </Stack>
       </OnField>
-    </ScrollView>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ page: { flexGrow: 1, gap: space.gutter } });
+const styles = StyleSheet.create({ screen: { flex: 1, gap: space.gutter }, words: { flexGrow: 1 } });

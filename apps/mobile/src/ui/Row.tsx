@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { CheckIcon, ChevronRightIcon, type IconGlyph } from './icons';
+import { useIsTextLarge, useWordsBesideAmount } from './large-text';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 import { type Color, size, space, useColors } from './theme';
@@ -13,6 +14,7 @@ interface RowProps {
   subtitle?: string | null;
   icon?: IconGlyph;
   leading?: ReactNode;
+  /** Controls at the end of the row. With large text they move below the words. */
   trailing?: ReactNode;
   /** An amount across from the title. With large text it moves below it. */
   figure?: ReactNode;
@@ -31,7 +33,8 @@ interface RowProps {
 export function Row(props: RowProps) {
   const { title, subtitle, icon, color, onPress, selected, disabled } = props;
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
+  const titleRoom = useWordsBesideAmount();
   const isChoice = selected !== undefined;
   const { chevron = Boolean(onPress) && !isChoice && !disabled } = props;
 
@@ -40,20 +43,21 @@ export function Row(props: RowProps) {
       {icon && <Icon glyph={icon} color={disabled ? 'inkSoft' : (color ?? 'accent')} />}
       {props.leading}
       <Stack grow style={styles.words}>
-        <Inline spread wrap align="baseline" style={styles.firstLine}>
-          <Text
-            variant="strong"
-            color={disabled ? 'inkSoft' : color}
-            style={{ flex: 1, minWidth: Math.min(180, 100 * fontScale) }}
-          >
+        <Inline spread wrap align="baseline" style={{ rowGap: 0 }}>
+          <Text variant="strong" color={disabled ? 'inkSoft' : color} style={titleRoom}>
             {title}
           </Text>
           {props.figure}
         </Inline>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}
         {props.children}
+        {isTextLarge && props.trailing ? (
+          <Inline wrap style={styles.below}>
+            {props.trailing}
+          </Inline>
+        ) : null}
       </Stack>
-      {props.trailing}
+      {!isTextLarge && props.trailing}
       {isChoice && (
         <View
           style={[
@@ -94,7 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderBottomWidth: 1,
   },
-  firstLine: { rowGap: 0 },
+  below: { marginTop: space.xs },
   words: { gap: 3 },
   radio: { width: 24, height: 24, borderRadius: 12, borderWidth: 1.5, alignItems: 'center', justifyContent: 'center' },
 });

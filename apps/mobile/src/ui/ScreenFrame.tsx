@@ -95,5 +95,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { minHeight: size.row, paddingVertical: space.sm, paddingRight: space.sm },
   barWithBack: { paddingLeft: space.xs },
-  footer: { borderTopWidth: 1, paddingTop: space.md },
+  // Where large text and the keyboard leave too little room, what is above the button gives way.
+  footer: { flexShrink: 1, justifyContent: 'flex-end', overflow: 'hidden', borderTopWidth: 1, paddingTop: space.md },
 });

@@ -109,3 +109,6 @@ export type TypeStyle = keyof typeof typeStyles;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 export const radius = { control: 4, plate: 6 } as const;
 export const size = { target: 44, button: 52, row: 60, page: 640 } as const;
+
+/** For seven targets in a row. On a narrow phone it reaches into the gutters, so that each is still wide enough. */
+export const weekWide = { width: '100%', minWidth: 7 * size.target + 2, alignSelf: 'center' } as const;

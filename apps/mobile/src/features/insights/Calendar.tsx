@@ -16,7 +16,7 @@ import { QueryState } from '../../ui/QueryState';
 import { Section } from '../../ui/Section';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
-import { size, space, useColors } from '../../ui/theme';
+import { size, space, useColors, weekWide } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { dayOnWeekday, wholeDollars } from './labels';
 import { useCalendar } from './queries';
@@ -101,7 +101,7 @@ function Grid({ calendar: { start, end, days } }: { calendar: EarningsCalendar }
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  grid: { ...weekWide, flexDirection: 'row', flexWrap: 'wrap' },
   column: { width: '14.28%' },
   day: { minHeight: size.target + space.xs, paddingTop: space.xs, borderWidth: 1 },
 });

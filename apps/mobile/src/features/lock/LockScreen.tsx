@@ -8,6 +8,7 @@ import { FingerprintPatternIcon } from '../../ui/icons';
 import { PlateScreen } from '../../ui/PlateScreen';
 import { Screen } from '../../ui/Screen';
 import { SignPlate } from '../../ui/SignPlate';
+import { Stack } from '../../ui/Stack';
 import { useBestProof } from './setting';
 import { useLockStrings } from './strings';
 import { usePasswordCheck } from './usePasswordCheck';
@@ -27,8 +28,10 @@ function PasswordLock({ onUnlock }: { onUnlock: () => void }) {
   const { field, button } = usePasswordCheck(t('unlock'), onUnlock);
   return (
     <Screen band={<SignPlate title={t('locked')} />} footer={button}>
-      {field}
-      <Button label={t('signOut')} variant="quiet" onPress={signOut} />
+      <Stack gap="xs">
+        {field}
+        <Button compact label={t('signOut')} variant="quiet" onPress={signOut} />
+      </Stack>
     </Screen>
   );
 }

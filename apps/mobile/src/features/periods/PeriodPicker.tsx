@@ -42,7 +42,9 @@ export function PeriodPicker() {
         onPress={() => setOpen(true)}
         style={styles.name}
       >
-        <Text variant="label">{name}</Text>
+        <Text variant="label" maxFontSizeMultiplier={1.5}>
+          {name}
+        </Text>
         <Inline gap="xs">
           <Text variant="strong" style={styles.dates}>
             {dates}

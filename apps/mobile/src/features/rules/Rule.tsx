@@ -1,6 +1,7 @@
 import type { TipRule } from '@tiptrack/core';
 import { StyleSheet } from 'react-native';
 
+import { useIsTextLarge } from '../../ui/large-text';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
@@ -44,14 +45,15 @@ interface RolesProps {
 function Roles({ title, roles, ownRole, shareOf }: RolesProps) {
   const t = useRuleStrings();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   if (roles.length === 0) return null;
 
   return (
-    <Inline align="baseline" gap="md">
+    <Inline wrap align="baseline" gap="md">
       <Text variant="small" style={styles.side}>
         {title}
       </Text>
-      <Inline grow wrap gap="sm">
+      <Inline grow wrap gap="sm" style={isTextLarge && styles.ownLine}>
         {roles.map((role) => {
           const isOwn = role.toLowerCase() === ownRole.toLowerCase();
           return (
@@ -72,6 +74,7 @@ function Roles({ title, roles, ownRole, shareOf }: RolesProps) {
 
 const styles = StyleSheet.create({
   rule: { borderBottomWidth: 1, paddingBottom: space.xl },
+  ownLine: { minWidth: '100%' },
   side: { minWidth: 56 },
   role: {
     maxWidth: '100%',

@@ -50,7 +50,7 @@ export function WidgetLink({ onPress, children }: { onPress: () => void; childre
 
 const styles = StyleSheet.create({
   frame: { borderBottomWidth: 1, paddingBottom: space.gutter },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.xs },
   link: {
     flexDirection: 'row',
     alignItems: 'center',
