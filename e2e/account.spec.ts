@@ -97,14 +97,9 @@ test('the lock takes the password, and Sign out on it leaves nothing (acceptance
   expect(await refreshCookie(context)).toBeUndefined();
 });
 
-test('scripts cannot read the refresh token, which still renews the sign-in', async ({
-  page,
-  context,
-  world,
-  signIn,
-}) => {
+test('scripts cannot read the refresh token, yet it renews the sign-in', async ({ page, world, signIn }) => {
   await signIn('ana');
-  const cookie = await refreshCookie(context);
+  const cookie = await refreshCookie(page.context());
   expect(cookie.httpOnly).toBe(true);
   expect(JSON.stringify(await stored(page))).not.toContain(cookie.value);
 
@@ -112,29 +107,24 @@ test('scripts cannot read the refresh token, which still renews the sign-in', as
   await world.shifts({ cardTips: 4321 });
   await page.reload();
   await expect(page.getByText('$43.21').first()).toBeVisible();
-  expect((await refreshCookie(context)).value).not.toBe(cookie.value);
+  expect((await refreshCookie(page.context())).value).not.toBe(cookie.value);
 });
 
-test('a sign-out made offline holds, in every tab, and reaches the server later', async ({
-  page,
-  context,
-  world,
-  signIn,
-}) => {
+test('an offline sign-out holds in every tab, and reaches the server later', async ({ page, world, signIn }) => {
   await signIn('ana');
-  const { value: refreshToken } = await refreshCookie(context);
-  const otherTab = await context.newPage();
+  const { value: refreshToken } = await refreshCookie(page.context());
+  const otherTab = await page.context().newPage();
   await otherTab.goto('/app/');
   await expect(homeTab(otherTab)).toBeVisible();
 
-  await context.route('**/auth/logout*', (route) => route.abort());
+  await page.context().route('**/auth/logout*', (route) => route.abort());
   await openSettings(page);
   await button(page, 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect(button(otherTab, 'Sign in')).toBeVisible();
   expect(Object.keys(await stored(page))).toEqual(['tiptrack-sign-out-owed']);
 
-  await context.unrouteAll();
+  await page.context().unrouteAll();
   await page.reload();
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect.poll(() => stored(page)).toEqual({});

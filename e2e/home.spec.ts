@@ -67,6 +67,25 @@ test("a bar gives its day's exact amount and leads to that day's shifts", async 
   await expectAccessible(page);
 });
 
+test('at 320 points wide, each bar and each day of the calendar fits a thumb', async ({ page, world, signIn }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await world.shifts({ date: world.date(), cardTips: 6000 });
+  await signIn('ana');
+  async function expectDaysToFit(count) {
+    const days = page.getByRole('button', { name: /^\w+, \w+ \d+: / });
+    await expect(days).toHaveCount(count);
+    for (const day of await days.all()) {
+      await day.scrollIntoViewIfNeeded();
+      await expect(day).toBeInViewport({ ratio: 0.99 });
+      expect((await day.boundingBox()).width).toBeGreaterThanOrEqual(44);
+    }
+    await expectAccessible(page);
+  }
+  await expectDaysToFit(7);
+  await page.goto('/app/insights');
+  await expectDaysToFit(1);
+});
+
 test('Home and Shifts share the period, and a restart returns to the current one', async ({ page, world, signIn }) => {
   await world.shifts({ date: world.date(-7), cardTips: 7700 });
   await signIn('ana');

@@ -1,6 +1,13 @@
-import { button, expect, expectAccessible, submitSignIn, test } from './support/index.ts';
+import { button, expect, expectAccessible, submitSignIn, test, untilSaved } from './support/index.ts';
 
 const homeTab = (page) => page.getByRole('tab', { name: 'Home' });
+
+/** Ana on Home, with her $184.50 saved for the next launch. */
+async function saveHome({ page, world, signIn }) {
+  await world.shifts({ cardTips: 18_450 });
+  await signIn('ana');
+  await untilSaved(page, '18450');
+}
 
 test('a clean install signs in to the current pay period (acceptance check 1)', async ({ page, world }) => {
   await world.shifts({ cardTips: 18_450 }, { date: world.date(-7), cardTips: 99_900 });
@@ -55,9 +62,7 @@ test('a returning user sees the saved Home before the server answers, and needs 
   world,
   signIn,
 }) => {
-  await world.shifts({ cardTips: 18_450 });
-  await signIn('ana');
-  await expect.poll(() => page.evaluate(() => localStorage.getItem('tiptrack.user.cache'))).toContain('18450');
+  await saveHome({ page, world, signIn });
 
   const asked = [];
   await page.route(/\/(home|auth\/\w+)(\?|$)/, (route) => void asked.push(new URL(route.request().url()).pathname));
@@ -67,9 +72,7 @@ test('a returning user sees the saved Home before the server answers, and needs 
 });
 
 test('a 503 shows the saved figures with Retry', async ({ page, world, signIn }) => {
-  await world.shifts({ cardTips: 18_450 });
-  await signIn('ana');
-  await expect.poll(() => page.evaluate(() => localStorage.getItem('tiptrack.user.cache'))).toContain('18450');
+  await saveHome({ page, world, signIn });
   let isDown = true;
   await page.route('**/events', (route) => route.fulfill({ status: 503 }));
   await page.route(/\/home(\?|$)/, (route) => (isDown ? route.fulfill({ status: 503 }) : route.continue()));
@@ -80,6 +83,27 @@ test('a 503 shows the saved figures with Retry', async ({ page, world, signIn })
   isDown = false;
   await button(page, 'Retry').click();
   await expect(page.getByText(/^Can’t reach Tiptrack/)).toBeHidden();
+});
+
+test('a refresh that times out keeps the sign-in and the figures, and the next one renews it', async ({
+  page,
+  world,
+  signIn,
+}) => {
+  await saveHome({ page, world, signIn });
+  await page.route('**/auth/refresh*', () => {});
+  await world.advance(16 * 60_000);
+  // The browser's own timer ends the request, and no fake clock moves that.
+  const timedOut = page.waitForEvent('requestfailed', (request) => request.url().includes('/auth/refresh'));
+  await page.reload();
+  await timedOut;
+  await expect(page.getByText(/^Can’t reach Tiptrack · Updated/)).toBeVisible();
+  await expect(page.getByText('$184.50').first()).toBeVisible();
+
+  await world.shifts({ shiftId: 's1', cardTips: 20_000 });
+  await page.route('**/auth/refresh*', (route) => route.continue());
+  await page.reload();
+  await expect(page.getByText('$200.00').first()).toBeVisible();
 });
 
 test('with no event stream, the poll brings a new tip', async ({ page, world, signIn }) => {

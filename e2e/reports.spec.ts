@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { button, expect, expectAccessible, test } from './support/index.ts';
+import { button, expect, expectAccessible, test, untilSaved } from './support/index.ts';
 
 /** Today's, since yesterday may be in another month or year. */
 const tonight = (job, fields) => ({ date: job.date(), hours: 5, ...fields });
@@ -63,4 +63,40 @@ test('tax records add up two jobs, and each file downloads', async ({ page, worl
     /^[^\n]*\n[^\n]*45\.50[^\n]*Night Owl[^\n]*\n$/,
   );
   expect(await download(page, page, 'Report to your employer, PDF')).toMatch(/^%PDF/);
+});
+
+test('insights and tax records that were seen once are read offline, after a restart', async ({
+  page,
+  context,
+  world,
+  signIn,
+}) => {
+  await world.shifts(tonight(world, { cardTips: 20_000, lines: [{ kind: 'serviceCharge', amount: 3300 }] }));
+  await signIn('ana');
+  const figures = { Insights: [/^\$40\.00$/, /^\$233\.00 from 1 shift/], 'Tax records': [/^\$200\.00$/, /^\$33\.00$/] };
+  async function read(name) {
+    await open(page, name);
+    for (const figure of figures[name]) await expect(page.getByText(figure).last()).toBeVisible();
+  }
+  for (const name of Object.keys(figures)) {
+    await read(name);
+    await button(page, 'Back').click();
+  }
+  await untilSaved(page, '"allJobs"');
+
+  // A browser needs the page itself, which a phone has installed.
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await expect(page.getByRole('tab', { name: 'Shifts' })).toBeVisible();
+  await context.setOffline(true);
+  const banner = page.getByText(/^Offline · Updated/).filter({ visible: true });
+  await read('Insights');
+  await expect(banner).toBeVisible();
+  await button(page, 'Back').click();
+  await read('Tax records');
+  await expect(banner).toBeVisible();
+  await expect(button(page, 'Daily tip record, PDF')).toBeDisabled();
 });

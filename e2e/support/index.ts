@@ -8,6 +8,10 @@ export { expect, password };
 
 export const button = (within, name) => within.getByRole('button', { name, exact: true });
 
+/** Resolves once the saved cache, which is written a moment after each answer, holds this text. */
+export const untilSaved = (page, text) =>
+  expect.poll(() => page.evaluate(() => localStorage.getItem('tiptrack.user.cache'))).toContain(text);
+
 /** Fills in Sign In, which the page must be showing. */
 export async function submitSignIn(page, email, typedPassword = password) {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
@@ -47,7 +51,19 @@ export const test = base.extend({
     }),
 });
 
-/** Axe finds nothing serious on what the page shows now, in either theme. */
+/** The controls in view that are less than 44 points wide or high. */
+const tooSmall = (page) =>
+  page
+    .locator(':is([role=button], [role=tab], [role=radio], [role=switch], input, textarea):visible')
+    .evaluateAll((controls) =>
+      controls
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+        .map(
+          (control) => `${control.offsetWidth} × ${control.offsetHeight}: ${control.ariaLabel ?? control.textContent}`,
+        ),
+    );
+
+/** On what the page shows now, every control fits a thumb, and axe finds nothing serious in either theme. */
 export async function expectAccessible(page) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
@@ -63,4 +79,5 @@ export async function expectAccessible(page) {
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id} (${colorScheme}): ${html}`));
     expect(serious).toEqual([]);
   }
+  expect(await tooSmall(page)).toEqual([]);
 }
