@@ -71,6 +71,32 @@ test('a returning user sees the saved Home before the server answers, and needs 
   await expect.poll(() => [...new Set(asked)]).toEqual(['/home']);
 });
 
+test('the first answer fills Home, and what changed before the stream opened follows', async ({
+  page,
+  world,
+  signIn,
+}) => {
+  await saveHome({ page, world, signIn });
+  await page.goto('about:blank');
+  await world.shifts({ shiftId: 's1', cardTips: 20_000 });
+  const [homes, streams] = [[], []];
+  await page.route(/\/home(\?|$)/, (route) => void homes.push(route));
+  await page.route('**/events', (route) => void streams.push(route));
+  await page.goto('/app/');
+  await expect.poll(() => [homes.length, streams.length]).toEqual([1, 1]);
+
+  const first = await homes[0].fetch();
+  await world.shifts({ shiftId: 's1', cardTips: 21_000 });
+  await Promise.all([page.waitForResponse('**/events'), streams[0].continue()]);
+  await homes[0].fulfill({ response: first });
+  await expect(page.getByText('$200.00').first()).toBeVisible();
+
+  await expect.poll(() => homes.length).toBeGreaterThan(1);
+  await page.route(/\/home(\?|$)/, (route) => route.continue());
+  for (const route of homes.slice(1)) await route.continue();
+  await expect(page.getByText('$210.00').first()).toBeVisible();
+});
+
 test('a 503 shows the saved figures with Retry', async ({ page, world, signIn }) => {
   await saveHome({ page, world, signIn });
   let isDown = true;

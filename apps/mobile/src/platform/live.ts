@@ -6,7 +6,7 @@ import * as v from 'valibot';
 
 import { useForeground, useOnline } from './connection';
 import { ApiError } from './http';
-import { refetchTopics } from './query-client';
+import { catchUp, refetchTopics } from './query-client';
 import { serverAddress } from './server-address';
 import { withAccessToken } from './session/session';
 
@@ -64,7 +64,7 @@ function followServer(): () => void {
     await listen(connection, () => {
       isOpen = true;
       // Whatever happened before the stream opened was not announced.
-      void refetchTopics(topics);
+      catchUp();
     }).catch(() => {});
     const lasted = isOpen && Date.now() - startedAt > lastRetryMs;
     isOpen = false;

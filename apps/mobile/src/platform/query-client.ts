@@ -67,3 +67,12 @@ export function refetchTopics(topics: readonly Topic[], { polling = false } = {}
     !(polling && state.data === undefined) && topics.some((topic) => meta?.topics.includes(topic));
   return queryClient.invalidateQueries({ predicate }, { cancelRefetch: !polling });
 }
+
+/** Refetches all that follows the server. An answer on its way is shown first, so that a launch waits for one only. */
+export function catchUp() {
+  for (const query of queryClient.getQueryCache().findAll({ predicate: ({ meta }) => meta !== undefined })) {
+    const refetch = () => queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+    if (query.state.fetchStatus === 'fetching') query.promise?.then(refetch, () => {});
+    else void refetch();
+  }
+}
