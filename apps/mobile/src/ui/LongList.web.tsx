@@ -16,7 +16,9 @@ export function LongList<Item>({ renderItem, ...props }: FlatListProps<Item>) {
       windowSize={9}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
-      renderItem={(row) => <Cell item={row.item} extraData={props.extraData} draw={() => renderItem?.(row)} />}
+      renderItem={(row) => (
+        <Cell item={row.item} extraData={props.extraData as unknown} draw={() => renderItem?.(row)} />
+      )}
     />
   );
 }

@@ -34,7 +34,7 @@ export async function launch() {
   // The cache's writer waits for a time of day, which is far off once a test's clock is put back. On a phone that timer
   // dies with the app, and here it must not keep Jest running.
   require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
-    setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+    setTimeout: (callback, ms) => setTimeout(() => callback(), ms).unref(),
     clearTimeout,
     setInterval,
     clearInterval,
