@@ -26,3 +26,14 @@ test('a payout works on a plain-HTTP origin that is not localhost', async ({ pag
   await expect(page.getByRole('listitem')).toHaveText([/^Requested/, /^Processing/, /^Paid/]);
   expect(await ana.available()).toBe(3000);
 });
+
+test('the browser finds a manifest, with icons that load, for adding the app to the home screen', async ({ page }) => {
+  await page.goto('/app/sign-in');
+  const browser = await page.context().newCDPSession(page);
+  const { url, errors, data } = await browser.send('Page.getAppManifest');
+  const manifest = JSON.parse(data);
+  expect(errors).toEqual([]);
+  expect(manifest).toMatchObject({ start_url: '/app/', display: 'standalone', icons: [{}, {}] });
+  for (const { src, type } of manifest.icons)
+    expect((await page.request.get(new URL(src, url).href)).headers()['content-type']).toBe(type);
+});
