@@ -97,6 +97,30 @@ test('the first answer fills Home, and what changed before the stream opened fol
   await expect(page.getByText('$210.00').first()).toBeVisible();
 });
 
+test('a launch with an expired token fills Home from one round trip', async ({ page, world, signIn }) => {
+  await saveHome({ page, world, signIn });
+  await page.goto('about:blank');
+  await world.shifts({ shiftId: 's1', cardTips: 20_000 });
+  await page.clock.install({ time: Date.now() + 15 * 60_000 });
+  await page.route(/\/home(\?|$)/, () => {});
+  await page.goto('/app/');
+  await expect(page.getByText('$200.00').first()).toBeVisible();
+  expect(await page.evaluate(() => localStorage.getItem('tiptrack-access'))).not.toContain('overview');
+});
+
+test.describe('on a phone set to Tokyo', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+
+  test("the time of the last update is the workplace's", async ({ page, context, world, signIn }) => {
+    const now = new Date();
+    await page.clock.setFixedTime(now);
+    await saveHome({ page, world, signIn });
+    await context.setOffline(true);
+    const inChicago = now.toLocaleTimeString('en-US', { timeZone: 'America/Chicago', timeStyle: 'short' });
+    await expect(page.getByText(/ · Updated/).first()).toContainText(inChicago);
+  });
+});
+
 test('a 503 shows the saved figures with Retry', async ({ page, world, signIn }) => {
   await saveHome({ page, world, signIn });
   let isDown = true;

@@ -31,6 +31,7 @@ import { deliverMail } from './platform/mail.ts';
 import { chooseProcessor } from './processors/index.ts';
 import { createLocalProcessor } from './processors/local.ts';
 import type { PayoutProcessor } from './processors/processor.ts';
+import { homeOf } from './profile/overview.ts';
 import { addProfileRoutes } from './profile/routes.ts';
 import { addMetricsRoute } from './reports/metrics.ts';
 import { addInsightRoutes, addTaxRoutes } from './reports/routes.ts';
@@ -65,7 +66,10 @@ export interface Server {
 async function buildApi(services: Services): Promise<Api> {
   const api = await createApi(services);
   requireSignIn(api, services);
-  addAccountRoutes(api, services, { onVerified: (context, { email }) => linkAccounts(context, { email }) });
+  addAccountRoutes(api, services, {
+    onVerified: (context, { email }) => linkAccounts(context, { email }),
+    homeOf: (bearer, which) => homeOf(services, bearer, which),
+  });
   await addNotificationRoutes(api, services);
   addProfileRoutes(api, services);
   addWorkplaceRoutes(api, services);

@@ -129,3 +129,15 @@ test('a tip applied by one server reaches the event stream of another, with no a
   for await (const text of body.pipeThrough(new TextDecoderStream())) if ((heard += text).includes('shifts')) break;
   expect(JSON.parse(/^data: (.*shifts.*)$/m.exec(heard)[1])).toEqual({ topics: ['shifts', 'money'] });
 });
+
+test("a refresh brings the bearer's own Home on request, and nothing of another workplace", async () => {
+  const world = await openWorld();
+  const ana = await world.signUp('ana');
+  await world.shifts({ cardTips: 5000 });
+  const refresh = async (home, tokens = ana.tokens) =>
+    (await world.nobody.post('/auth/refresh', { ...tokens, home })).body;
+  expect((await refresh({})).home).toEqual(await ana.read('/home'));
+  for (const home of [undefined, { workplace: 'another' }])
+    expect(Object.keys(await refresh(home))).toEqual(['accessToken', 'refreshToken']);
+  expect(await refresh({}, { refreshToken: 'forged' })).toMatchObject({ status: 401 });
+});

@@ -68,3 +68,16 @@ test('remote push holds no amount, and dead tokens are dropped', async () => {
   await world.advance(15 * minute);
   expect(await tokens()).toEqual([null, null]);
 });
+
+test("mail and notifications are in their reader's language", async () => {
+  const world = await openWorld();
+  const [ana, ben] = [await world.signUp('ana', { locale: 'es' }), await world.signUp('ben')];
+  await world.shifts({ cardTips: 5000 });
+  await ana.sendTo('Ben', 1000);
+  await world.advance(1000);
+  const bodies = async (person) => (await person.read('/notifications')).items.map(({ body }) => body);
+  expect(await bodies(ana)).toContain('Ben Okafor recibió tus propinas.');
+  expect(await bodies(ben)).toContain('Ana Reyes sent you tips.');
+  const subjects = (await world.mails(ana.email)).map(({ subject }) => subject);
+  expect(subjects.toSorted()).toEqual(['Enviaste propinas a alguien de tu equipo', 'Tu código de Tiptrack']);
+});

@@ -49,6 +49,8 @@ test('what is unclear names its row and column, and imports nothing', async () =
   await expect(load(Buffer.alloc(100_000_001))).rejects.toThrow('over 100 MB');
   await expect(load(header + '\n'.repeat(600_001))).rejects.toThrow('over 600,000 lines');
   await expect(load(`${header}\n"${'x'.repeat(100_000)}`)).rejects.toThrow('not valid CSV');
+  const twice = `${header},Shift id${'\n2027-01-05,ana@example.com,Ana,Server,3,60,0,0,lunch'.repeat(2)}`;
+  await expect(load(twice)).rejects.toThrow('Row 3: the shift id lunch is on an earlier row too');
   expect((await world.run('employee list')).items).toEqual([]);
 });
 

@@ -6,4 +6,5 @@ const selected = userValue('workplace', v.string());
 
 /** Undefined only until the first answer from the server has named a workplace. */
 export const useWorkplaceId = () => useSavedValue(selected);
+export const selectedWorkplace = () => selected.get();
 export const selectWorkplace = (id: string | undefined) => void selected.set(id);

@@ -2,6 +2,7 @@ import cookies from '@fastify/cookie';
 import {
   ChangePasswordRequest,
   CodeRequest,
+  Home,
   LoginRequest,
   PasswordRequest,
   RefreshRequest,
@@ -13,7 +14,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
 import type { Context } from '../platform/context.ts';
-import { type Api, NoContent } from '../platform/http/api.ts';
+import { type Api, type Bearer, NoContent } from '../platform/http/api.ts';
 import { enqueue, type JobData } from '../platform/jobs/jobs.ts';
 import { confirmReset, type OnVerified, verifySignUp } from './codes.ts';
 import { changePassword, confirmPassword, signIn } from './passwords.ts';
@@ -26,7 +27,13 @@ type SessionRequest = FastifyRequest<{ Querystring: v.InferOutput<typeof Session
 const cookieName = 'tiptrack_refresh';
 const config = { public: true };
 
-function addSessionRoutes(api: Api, context: Context, onVerified: OnVerified): void {
+/** What the floors above add to signing in. */
+interface Hooks {
+  onVerified: OnVerified;
+  homeOf: (bearer: Bearer, which: { workplace?: string | undefined }) => Promise<Home>;
+}
+
+function addSessionRoutes(api: Api, context: Context, { onVerified, homeOf }: Hooks): void {
   const cookieOptions = ({ protocol }: FastifyRequest) =>
     ({
       httpOnly: true,
@@ -60,9 +67,22 @@ function addSessionRoutes(api: Api, context: Context, onVerified: OnVerified): v
   );
   api.post(
     '/auth/refresh',
-    { config, schema: { summary: 'Trade a refresh token for a new pair', body: RefreshRequest, ...givesTokens } },
-    async (request, reply) =>
-      hand(request, reply, await refreshSession(context, refreshTokenOf(request, request.body))),
+    {
+      config,
+      schema: {
+        summary: 'Trade a refresh token for a new pair',
+        body: RefreshRequest,
+        querystring: SessionQuery,
+        response: { 200: v.object({ ...Tokens.entries, home: v.optional(Home) }) },
+      },
+    },
+    async (request, reply) => {
+      const { body } = request;
+      const pair = await refreshSession(context, refreshTokenOf(request, body));
+      // Without it the app asks `GET /home`, which says what is wrong.
+      const home = body.home && (await homeOf(pair.bearer, body.home).catch(() => undefined));
+      return { ...hand(request, reply, pair), home };
+    },
   );
   api.post(
     '/auth/logout',
@@ -142,10 +162,10 @@ function addSignedInRoutes(api: Api, context: Context): void {
 }
 
 /** `onVerified` runs in the transaction that makes the account. */
-export function addAccountRoutes(api: Api, context: Context, { onVerified }: { onVerified: OnVerified }): void {
+export function addAccountRoutes(api: Api, context: Context, hooks: Hooks): void {
   api.register(async (scope) => {
     await scope.register(cookies);
-    addSessionRoutes(scope, context, onVerified);
+    addSessionRoutes(scope, context, hooks);
   });
   addCodeRoutes(api, context);
   addSignedInRoutes(api, context);

@@ -1,5 +1,6 @@
 import { dayMs, later } from '../platform/clock.ts';
 import type { Context } from '../platform/context.ts';
+import type { Bearer } from '../platform/http/api.ts';
 import { signInRefusal } from './authentication.ts';
 import { accessTokenFor, readRefreshToken, refreshTokenFor } from './tokens.ts';
 
@@ -8,14 +9,12 @@ export const idleLifetimeMs = 60 * dayMs;
 export interface TokenPair {
   accessToken: string;
   refreshToken: string;
+  bearer: Bearer;
 }
 
-function tokensFor(
-  context: Context,
-  session: { userId: string; email: string; sessionId: string },
-  generation: number,
-): TokenPair {
+function tokensFor(context: Context, session: Bearer, generation: number): TokenPair {
   return {
+    bearer: session,
     accessToken: accessTokenFor(context, session),
     refreshToken: refreshTokenFor(context.keys, session.sessionId, generation),
   };

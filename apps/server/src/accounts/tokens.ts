@@ -5,16 +5,13 @@ import { FifoMap } from 'toad-cache';
 
 import { minuteMs } from '../platform/clock.ts';
 import type { Context } from '../platform/context.ts';
-import type { SignedIn } from '../platform/http/api.ts';
+import type { Bearer, SignedIn } from '../platform/http/api.ts';
 import type { Keys } from '../platform/keys.ts';
 
 const accessLifetimeMs = 15 * minuteMs;
 const rememberedTokens = 50_000;
 
-export function accessTokenFor(
-  { keys, clock }: Context,
-  { userId, email, sessionId }: Omit<SignedIn, 'expiresAt'>,
-): string {
+export function accessTokenFor({ keys, clock }: Context, { userId, email, sessionId }: Bearer): string {
   const sign = createSigner({
     key: keys.derive('access'),
     clockTimestamp: clock.now().getTime(),

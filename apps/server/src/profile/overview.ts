@@ -1,15 +1,27 @@
-import { addDays, eachDay, earlierOf, type LocalDate, type Overview, type Shift, sumOf } from '@tiptrack/core';
+import {
+  addDays,
+  eachDay,
+  earlierOf,
+  type Home,
+  type LocalDate,
+  type Overview,
+  type Shift,
+  sumOf,
+} from '@tiptrack/core';
 
 import { standingOf } from '../money/balance.ts';
 import { nextPaidPeriod, paydayOf } from '../money/payday.ts';
 import type { Services } from '../money/services.ts';
 import { payPeriodsOf } from '../money/take-home.ts';
 import { prepared } from '../platform/database/prepared.ts';
+import { Refusal } from '../platform/errors.ts';
+import type { Bearer } from '../platform/http/api.ts';
 import { newestFirst } from '../shifts/detail.ts';
 import { selectOwnShifts, shiftsInPeriod, shiftView } from '../shifts/shifts.ts';
 import { type Asker, type Employment, ensureCurrentPeriod, workplaceView } from '../workplaces/employments.ts';
 import { noSuchPeriod, periodStartOf } from '../workplaces/period-ids.ts';
 import { todayAt } from '../workplaces/workplaces.ts';
+import { profileOf } from './user.ts';
 
 const latestTipsShown = 3;
 
@@ -58,11 +70,7 @@ function totalsOf({ start, end }: Overview['period'], shifts: readonly Shift[]):
 }
 
 /** All that Home shows of one workplace. */
-export async function overviewOf(
-  services: Services,
-  employment: Employment,
-  periodId: string | undefined,
-): Promise<Overview> {
+async function overviewOf(services: Services, employment: Employment, periodId: string | undefined): Promise<Overview> {
   await ensureCurrentPeriod(services, employment);
   const date = todayAt(services, employment);
   const from = periodId === undefined ? date : periodStartOf(periodId);
@@ -91,4 +99,16 @@ export async function overviewOf(
     tipsThrough: employment.live ? null : employment.tipsThrough,
     syncedAt: sync?.syncedAt?.toISOString() ?? null,
   };
+}
+
+/** With no workplace named, the first that the person still works at. */
+export async function homeOf(
+  services: Services,
+  bearer: Bearer,
+  { workplace, period }: { workplace?: string | undefined; period?: string | undefined },
+): Promise<Home> {
+  const { user, layout, employments } = await profileOf(services, bearer);
+  const employment = employments.find(({ workplaceId }) => workplaceId === (workplace ?? workplaceId));
+  if (!employment && workplace !== undefined) throw new Refusal('not_found', 'You have no such workplace.');
+  return { user, layout, overview: employment ? await overviewOf(services, employment, period) : null };
 }

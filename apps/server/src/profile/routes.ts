@@ -1,23 +1,17 @@
 import { completeOrder, HelpRequest, Home, Layout, PasswordRequest, User, UserPatch } from '@tiptrack/core';
 
 import type { Services } from '../money/services.ts';
-import { Refusal } from '../platform/errors.ts';
 import { type Api, NoContent } from '../platform/http/api.ts';
 import { PeriodQuery } from '../workplaces/period-ids.ts';
 import { askForHelp } from './help.ts';
-import { overviewOf } from './overview.ts';
+import { homeOf } from './overview.ts';
 import { deleteAccount, profileOf, updateUser } from './user.ts';
 
 export function addProfileRoutes(api: Api, services: Services): void {
   api.get(
     '/home',
     { schema: { summary: 'All that Home shows', querystring: PeriodQuery, response: { 200: Home } } },
-    async ({ signedIn, query }) => {
-      const { user, layout, employments } = await profileOf(services, signedIn);
-      const employment = employments.find(({ workplaceId }) => workplaceId === (query.workplace ?? workplaceId));
-      if (!employment && query.workplace !== undefined) throw new Refusal('not_found', 'You have no such workplace.');
-      return { user, layout, overview: employment ? await overviewOf(services, employment, query.period) : null };
-    },
+    ({ signedIn, query }) => homeOf(services, signedIn, query),
   );
 
   api.get(

@@ -5,11 +5,11 @@ import { accountMail } from '../accounts/mails.ts';
 import { confirmPassword } from '../accounts/passwords.ts';
 import { type Context, inTransaction } from '../platform/context.ts';
 import { prepared } from '../platform/database/prepared.ts';
-import type { SignedIn } from '../platform/http/api.ts';
+import type { Bearer, SignedIn } from '../platform/http/api.ts';
 import { sendMail } from '../platform/mail.ts';
 import { type Employment, employmentsOf, workplaceView } from '../workplaces/employments.ts';
 
-const findUser = prepared((db, { userId, sessionId }: SignedIn) =>
+const findUser = prepared((db, { userId, sessionId }: Bearer) =>
   db
     .selectFrom('users')
     .select(['id', 'email', 'displayName', 'locale', 'address', 'widgetOrder'])
@@ -20,7 +20,7 @@ const findUser = prepared((db, { userId, sessionId }: SignedIn) =>
 
 export async function profileOf(
   context: Context,
-  signedIn: SignedIn,
+  signedIn: Bearer,
 ): Promise<{ user: User; layout: Layout; employments: Employment[] }> {
   const [[found], employments] = await Promise.all([
     findUser(context.db, signedIn),

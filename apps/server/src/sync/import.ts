@@ -2,17 +2,18 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { cents, laterOf, limits, type LocalDate, sumOf, ZERO } from '@tiptrack/core';
-import type { ShiftRecord } from '@tiptrack/core/feed';
 
 import { announce } from '../notifications/announce.ts';
 import { type Context, inTransaction } from '../platform/context.ts';
+import { insertRows } from '../platform/database/sql.ts';
+import type { Row } from '../platform/database/tables.ts';
 import { OperatorError, parseForOperator } from '../platform/errors.ts';
 import { type CsvFile, type Person, readCsvFile, type ShiftRow } from '../tip-systems/csv/read-file.ts';
 import { applyStaff, staffOf } from '../workplaces/staff.ts';
 import { lockWorkplace, todayAt, type Workplace } from '../workplaces/workplaces.ts';
 import { applyRecords, recordsPerBatch } from './apply-records.ts';
-import { daysOfFile } from './import-days.ts';
 import { matchStaff } from './import-staff.ts';
+import { dropWhereFinal, numberRepeats, openStage, stagedBatches, voidReplaced } from './import-stage.ts';
 import { datedShiftRecord } from './set-aside.ts';
 import { tipSystemConfigOf } from './tip-system-of.ts';
 
@@ -40,34 +41,25 @@ interface Naming {
 }
 
 /** Without an id of its own, a shift is known by its day, person and role, and its place among such rows. */
-async function* recordBatches(rows: AsyncIterable<ShiftRow>, { refOf, idPrefix, today }: Naming) {
+async function stage({ db }: Context, rows: AsyncIterable<ShiftRow>, { refOf, idPrefix, today }: Naming) {
   const schema = datedShiftRecord(today);
-  const seen = new Map<string, number>();
-  const batch: ShiftRecord[] = [];
-  for await (const { person, givenId, record } of rows) {
+  const summary = { rows: 0, net: ZERO, beforePooling: false, lastDate: null as LocalDate | null };
+  const batch: Row<'stagedShifts'>[] = [];
+  for await (const { person, givenId, record: cells } of rows) {
     const employeeRef = refOf(person);
-    const name = givenId ? idPrefix + givenId : [record.date, employeeRef, record.role.toLowerCase()].join(' ');
-    const place = (seen.get(name) ?? 0) + 1;
-    if (givenId && place > 1)
-      throw new OperatorError(`Row ${person.row}: the shift id ${givenId} is on an earlier row too.`);
-    seen.set(name, place);
-    const shiftId = givenId ? name : `${name} ${place}`;
-    batch.push(parseForOperator(schema, { ...record, employeeRef, shiftId }, `Row ${person.row}`));
-    if (batch.length === recordsPerBatch) yield batch.splice(0);
-  }
-  if (batch.length > 0) yield batch;
-}
+    const name = givenId ? idPrefix + givenId : `${cells.date} ${employeeRef} ${cells.role.toLowerCase()} 1`;
+    const record = parseForOperator(schema, { ...cells, employeeRef, shiftId: name }, `Row ${person.row}`);
+    const { shiftId, date, cardTips, cashTips, lines } = record;
+    const provisional = record.provisional !== null;
+    batch.push({ line: person.row, shiftId, givenId, employeeRef, date, provisional, record: JSON.stringify(record) });
+    if (batch.length === recordsPerBatch) await insertRows(db, 'stagedShifts', batch.splice(0));
 
-async function summarize(batches: AsyncIterable<ShiftRecord[]>, tipsThrough: LocalDate | null) {
-  const summary = { rows: 0, net: ZERO, beforePooling: false, tipsThrough };
-  for await (const batch of batches) {
-    for (const { date, cardTips, cashTips, lines, provisional } of batch) {
-      summary.rows++;
-      summary.net = cents(summary.net + cardTips + cashTips + sumOf(lines, (line) => line.amount));
-      summary.beforePooling ||= provisional !== null;
-      summary.tipsThrough = laterOf(summary.tipsThrough ?? date, date);
-    }
+    summary.rows++;
+    summary.net = cents(summary.net + cardTips + cashTips + sumOf(lines, (line) => line.amount));
+    summary.beforePooling ||= provisional;
+    summary.lastDate = laterOf(summary.lastDate ?? date, date);
   }
+  await insertRows(db, 'stagedShifts', batch);
   return summary;
 }
 
@@ -77,7 +69,7 @@ interface Options {
   onProgress?: (done: number, total: number) => void;
 }
 
-/** All of the file or none of it. It is read twice and never held as rows: first to check it, then to apply it. */
+/** All of the file or none of it. */
 export function importFile(
   outer: Context,
   { id }: Workplace,
@@ -93,26 +85,29 @@ export function importFile(
     const matched = matchStaff(await staffOf(context, id).execute());
     const naming = { refOf: matched.refOf, idPrefix: `${layout} id `, today: todayAt(context, workplace) };
 
-    const summary = await summarize(recordBatches(shifts(), naming), workplace.tipsThrough);
+    await openStage(context);
+    const { lastDate, ...summary } = await stage(context, shifts(), naming);
+    await numberRepeats(context);
     for await (const person of people()) {
       matched.update(person);
       summary.rows++;
     }
     await applyStaff(context, id, matched.staff);
 
-    const days = daysOfFile(context, id, (shiftId) => shiftId.startsWith(naming.idPrefix));
+    const dropped = summary.beforePooling ? await dropWhereFinal(context, id) : 0;
     const tally = { added: 0, changed: 0 };
     let done = 0;
-    for await (const batch of recordBatches(shifts(), naming)) {
-      const { added, changed } = await applyRecords(context, id, await days.admit(batch));
+    for await (const batch of stagedBatches(context)) {
+      const { added, changed } = await applyRecords(context, id, batch);
       tally.added += added;
       tally.changed += changed;
-      onProgress?.((done += batch.length), summary.rows);
+      onProgress?.((done += batch.length), summary.rows - dropped);
     }
-    const replaced = await days.voidReplaced({ everyone: replace });
+    const replaced = await voidReplaced(context, id, { ...naming, everyone: replace && dropped === 0 });
 
-    await context.db.updateTable('workplaces').set({ tipsThrough: summary.tipsThrough }).where('id', '=', id).execute();
+    const tipsThrough = lastDate ? laterOf(workplace.tipsThrough ?? lastDate, lastDate) : workplace.tipsThrough;
+    await context.db.updateTable('workplaces').set({ tipsThrough }).where('id', '=', id).execute();
     await announce(context, { workplaceId: id }, ['shifts']);
-    return { layout, ...summary, ...tally, ...replaced, newEmployees: matched.added };
+    return { layout, ...summary, ...tally, ...replaced, newEmployees: matched.added, tipsThrough };
   });
 }

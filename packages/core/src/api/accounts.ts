@@ -17,7 +17,11 @@ export const LoginRequest = v.object({ email: Email, password: Password });
 export const ResetRequest = v.object({ email: Email });
 /** The token is absent with `?session=cookie`. */
 export const RefreshRequest = v.nullish(
-  v.object({ refreshToken: v.optional(v.pipe(v.string(), v.maxLength(500))) }),
+  v.object({
+    refreshToken: v.optional(v.pipe(v.string(), v.maxLength(500))),
+    /** Asks for Home in the same answer, so that a launch takes one round trip. */
+    home: v.optional(v.object({ workplace: v.optional(v.string()) })),
+  }),
   {},
 );
 /** For `/auth/confirm` and `/me/delete`. */

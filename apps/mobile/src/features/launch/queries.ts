@@ -4,12 +4,16 @@ import { createContext, use } from 'react';
 
 import { api, hasCode } from '../../platform/api';
 import { queryClient } from '../../platform/query-client';
+import { homeFromRenewal } from '../../platform/session/session';
 import { selectWorkplace, useWorkplaceId } from '../../platform/workplace';
 
 const homeKey = (workplace: string | undefined, period?: string) => [workplace, 'home', period];
 
 /** With no workplace selected, or one that is no longer hers, the server picks and the app follows. */
 async function fetchHome(workplace: string | undefined, period: string | undefined): Promise<Home> {
+  const brought = period ? undefined : await homeFromRenewal();
+  if (brought && brought.overview?.workplace.id === workplace) return brought;
+
   const home = await api.get('/home', Home, { workplace, period }).catch((error: unknown) => {
     if (workplace && !period && hasCode(error, 'not_found')) return api.get('/home', Home);
     throw error;

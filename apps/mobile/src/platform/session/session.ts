@@ -1,4 +1,4 @@
-import { Tokens } from '@tiptrack/core';
+import { Home, Tokens } from '@tiptrack/core';
 import * as v from 'valibot';
 import { create } from 'zustand';
 
@@ -6,6 +6,7 @@ import { ApiError, hasCode, send } from '../http';
 import { openCache } from '../query-client';
 import { forgetSharedFiles } from '../share-file';
 import { openUserStorage, userValue, wipeUserStorage } from '../storage';
+import { selectedWorkplace } from '../workplace';
 import { vault } from './vault';
 
 type SessionState =
@@ -22,7 +23,7 @@ type KeptTokens = v.InferOutput<typeof KeptTokens>;
 
 interface SignIn {
   tokens: KeptTokens;
-  refreshing?: Promise<void>;
+  refreshing?: Promise<Home | undefined>;
   closeCache: () => void;
 }
 let current: SignIn | undefined;
@@ -53,13 +54,16 @@ export async function restoreSession() {
   await (kept.success ? open(kept.output, true) : close(false));
 }
 
-async function askForTokens(url: string, data: object): Promise<KeptTokens> {
-  return { ...(await send(Tokens, { method: 'POST', url, data, params: vault.params })), receivedAt: Date.now() };
+const Handed = v.object({ ...Tokens.entries, home: v.fallback(v.optional(Home), undefined) });
+
+async function askForTokens(url: string, data: object) {
+  const { home, ...tokens } = await send(Handed, { method: 'POST', url, data, params: vault.params });
+  return { home, tokens: { ...tokens, receivedAt: Date.now() } };
 }
 
 export async function startSession(url: '/auth/login' | '/auth/verify', credentials: object) {
   await vault.settle();
-  const tokens = await askForTokens(url, credentials);
+  const { tokens } = await askForTokens(url, credentials);
   await vault.write(JSON.stringify(tokens));
   await open(tokens, false);
 }
@@ -73,10 +77,12 @@ export async function signOut() {
 /** Only the server's refusal ends the sign-in. A refresh that gets no answer can be made again. */
 async function refresh(signIn: SignIn) {
   try {
-    const tokens = await askForTokens('/auth/refresh', { refreshToken: signIn.tokens.refreshToken });
-    if (signIn !== current) return;
+    const request = { refreshToken: signIn.tokens.refreshToken, home: { workplace: selectedWorkplace() } };
+    const { tokens, home } = await askForTokens('/auth/refresh', request);
+    if (signIn !== current) return undefined;
     signIn.tokens = tokens;
     await vault.write(JSON.stringify(tokens));
+    return home;
   } catch (error) {
     if (signIn === current && hasCode(error, 'unauthorized')) await close(true);
     throw error;
@@ -85,13 +91,23 @@ async function refresh(signIn: SignIn) {
   }
 }
 
+const isFresh = (tokens: KeptTokens) => Date.now() - tokens.receivedAt < renewAfterMs;
+
+/** Where the token must be renewed first, as at most launches, the renewal brings Home along. */
+export async function homeFromRenewal(): Promise<Home | undefined> {
+  const signIn = current;
+  if (!signIn || isFresh(signIn.tokens)) return undefined;
+  const home = await (signIn.refreshing ??= refresh(signIn));
+  return signIn === current ? home : undefined;
+}
+
 /** Runs a request with a good access token. However many requests need a new one, they share one refresh. */
 export async function withAccessToken<Result>(request: (token: string) => Promise<Result>): Promise<Result> {
   const signIn = current;
   if (!signIn) throw new ApiError('unauthorized', 401);
   const { tokens } = signIn;
 
-  if (Date.now() - tokens.receivedAt < renewAfterMs) {
+  if (isFresh(tokens)) {
     try {
       return await request(tokens.accessToken);
     } catch (error) {

@@ -23,7 +23,13 @@ export async function insertRows<Table extends keyof Tables, Row extends Partial
   if (!rows[0]) return;
   const keys = Object.keys(rows[0]) as (keyof Row & string)[];
   const names = keys.map((key) => [key, snakeCase(key)] as const);
-  const json = JSON.stringify(rows.map((row) => Object.fromEntries(names.map(([key, name]) => [name, row[key]]))));
+  const json = JSON.stringify(
+    rows.map((row) => {
+      const renamed: Record<string, unknown> = {};
+      for (const [key, name] of names) renamed[name] = row[key];
+      return renamed;
+    }),
+  );
 
   const columns = (some: readonly string[]) => sql.join(some.map((key) => sql.ref(key)));
   const updates = keys

@@ -23,7 +23,19 @@ import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely'
 type Json<Value> = ColumnType<Value, string, string>;
 
 /** The schema as the code sees it. Columns are snake_case in SQL. */
+/** Temporary, during an import. */
+interface StagedShifts {
+  line: number;
+  shiftId: string;
+  givenId: string;
+  employeeRef: string;
+  date: LocalDate;
+  provisional: boolean;
+  record: string;
+}
+
 export interface Tables {
+  stagedShifts: StagedShifts;
   installation: { secretFingerprint: string; processor: string | null };
   users: Users;
   sessions: Sessions;

@@ -11,10 +11,13 @@ interface ValibotTypes extends FastifyTypeProvider {
 /** Routes declare valibot schemas, which check the input, type the handler and strip undeclared output. */
 export type Api = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ValibotTypes>;
 
-export interface SignedIn {
+export interface Bearer {
   userId: string;
   email: string;
   sessionId: string;
+}
+
+export interface SignedIn extends Bearer {
   expiresAt: Date;
 }
 
