@@ -112,8 +112,8 @@ test.describe('on a phone set to Tokyo', () => {
   test.use({ timezoneId: 'Asia/Tokyo' });
 
   test("the time of the last update is the workplace's", async ({ page, context, world, signIn }) => {
-    const now = new Date();
-    await page.clock.setFixedTime(now);
+    const now = new Date(new Date().setSeconds(0));
+    await page.clock.install({ time: now });
     await saveHome({ page, world, signIn });
     await context.setOffline(true);
     const inChicago = now.toLocaleTimeString('en-US', { timeZone: 'America/Chicago', timeStyle: 'short' });

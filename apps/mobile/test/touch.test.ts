@@ -1,4 +1,16 @@
-import { answerPrompt, eventually, launch, library, moduleOf, press, screen, see, signIn, type } from './support/app';
+import {
+  answerPrompt,
+  eventually,
+  isSaved,
+  launch,
+  library,
+  moduleOf,
+  press,
+  screen,
+  see,
+  signIn,
+  type,
+} from './support/app';
 import { phone } from './support/phone';
 import { hire, network, withServer } from './support/server';
 
@@ -88,6 +100,7 @@ test('a screen reader moves a widget, and the server and the next launch keep th
 
   const order = ['payday', 'takeHome', 'today', 'available', 'chart'];
   await eventually(async () => expect(await person.does('read', '/layout')).toEqual({ order }));
+  await eventually(() => expect(isSaved('"overview"')).toBe(true));
   network.intercept = () => 'cut';
   await launch();
   expect(await actionsOf('Next payday, 1 of 5')).toEqual(['Move down']);

@@ -81,14 +81,14 @@ export function importFile(
     const config = tipSystemConfigOf(context, workplace);
     if (config.kind !== 'csv')
       throw new OperatorError(`This workplace gets its shifts from ${config.kind}, and a file would double them.`);
-    const { layout, people, shifts } = readCsvFile(file, config, workplace.settings);
+    const csv = readCsvFile(file, config, workplace.settings);
     const matched = matchStaff(await staffOf(context, id).execute());
-    const naming = { refOf: matched.refOf, idPrefix: `${layout} id `, today: todayAt(context, workplace) };
+    const naming = { refOf: matched.refOf, idPrefix: `${csv.layout} id `, today: todayAt(context, workplace) };
 
     await openStage(context);
-    const { lastDate, ...summary } = await stage(context, shifts(), naming);
+    const { lastDate, ...summary } = await stage(context, csv.shifts(), naming);
     await numberRepeats(context);
-    for await (const person of people()) {
+    for await (const person of csv.people()) {
       matched.update(person);
       summary.rows++;
     }
@@ -108,6 +108,6 @@ export function importFile(
     const tipsThrough = lastDate ? laterOf(workplace.tipsThrough ?? lastDate, lastDate) : workplace.tipsThrough;
     await context.db.updateTable('workplaces').set({ tipsThrough }).where('id', '=', id).execute();
     await announce(context, { workplaceId: id }, ['shifts']);
-    return { layout, ...summary, ...tally, ...replaced, newEmployees: matched.added, tipsThrough };
+    return { layout: csv.layout, ...summary, ...tally, ...replaced, newEmployees: matched.added, tipsThrough };
   });
 }

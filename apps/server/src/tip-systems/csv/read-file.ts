@@ -82,10 +82,10 @@ export function readCsvFile(
   const { layout } = format;
   return {
     layout: layout.name,
-    people: async function* () {
+    async *people() {
       if (layout === roster) for await (const row of readRows(bytes, format)) yield personIn(row);
     },
-    shifts: async function* () {
+    async *shifts() {
       if (layout === roster) return;
       for await (const row of readRows(bytes, format)) {
         // Toast books tips from online orders to a made-up employee.
