@@ -1,6 +1,6 @@
 // A write to the database's socket costs Node more than most statements cost PostgreSQL, so statements share them.
 import type { PostgresPoolClient } from 'kysely';
-import type pg from 'pg';
+import pg from 'pg';
 
 import { hotStatementOf } from './prepared.ts';
 
@@ -16,8 +16,11 @@ function send(client: pg.PoolClient, text: string, values: unknown[]): Promise<A
     // Runs once the promises in hand have run out, and with them every statement that need not wait.
     process.nextTick(() => stream.uncork());
   }
-  const name = hotStatementOf(text)?.name;
-  return name ? client.query({ name, text, values }) : client.query(text, values);
+  return new Promise((resolve, reject) => {
+    // Named afterwards, because pg's copy of a configuration object costs a payout 3% of its time.
+    const query = new pg.Query(text, values, (error, answer) => (error ? reject(error) : resolve(answer)));
+    client.query(Object.assign(query, { name: hotStatementOf(text)?.name }));
+  });
 }
 
 /** The quick reads of one turn of the event loop go out together, a few to a connection. */
