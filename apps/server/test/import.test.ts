@@ -149,6 +149,6 @@ test('a file of several batches shows progress, and one bad cell at its end impo
   const file = [header, ...rows].join('\n');
   await expect(load(`${file}x`)).rejects.toThrow('Row 2501, column Pool out');
   expect(await load(file)).toMatchObject({ added: 2500, voided: 0, net: 252_500 });
-  expect(world.progress).toEqual(['2000 of 2500 shifts', '2500 of 2500 shifts']);
+  expect(world.progress).toEqual(['1000 of 2500 shifts', '2000 of 2500 shifts', '2500 of 2500 shifts']);
   expect(await load(file)).toMatchObject({ added: 0, changed: 0, voided: 0, leftAlone: 0 });
 });

@@ -18,7 +18,7 @@ export interface Applied {
   waiting: ShiftRecord[];
 }
 
-export const recordsPerBatch = 2000;
+export const recordsPerBatch = 1000;
 
 export function batchesOf<Item>(items: readonly Item[]): Item[][] {
   const count = Math.ceil(items.length / recordsPerBatch);

@@ -59,6 +59,13 @@ export async function* stagedBatches({ db }: Context): AsyncGenerator<ShiftRecor
   }
 }
 
+/** Autovacuum cannot see an open transaction's rows, and without counts of them each batch would scan all before it. */
+export async function recountAtDoublings({ db }: Context, done: number): Promise<void> {
+  const doublings = Math.log2(done / recordsPerBatch);
+  if (doublings > 0 && Number.isInteger(doublings))
+    await sql`analyze (skip_locked) shifts (workplace_id, external_id, date)`.execute(db);
+}
+
 /**
  * A file speaks for the whole of each person's day that it mentions, so nothing doubles when a role is corrected or
  * the day comes again in another layout. Only shifts with ids from the same layout stand side by side.

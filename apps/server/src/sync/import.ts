@@ -13,7 +13,14 @@ import { applyStaff, staffOf } from '../workplaces/staff.ts';
 import { lockWorkplace, todayAt, type Workplace } from '../workplaces/workplaces.ts';
 import { applyRecords, recordsPerBatch } from './apply-records.ts';
 import { matchStaff } from './import-staff.ts';
-import { dropWhereFinal, numberRepeats, openStage, stagedBatches, voidReplaced } from './import-stage.ts';
+import {
+  dropWhereFinal,
+  numberRepeats,
+  openStage,
+  recountAtDoublings,
+  stagedBatches,
+  voidReplaced,
+} from './import-stage.ts';
 import { datedShiftRecord } from './set-aside.ts';
 import { tipSystemConfigOf } from './tip-system-of.ts';
 
@@ -101,7 +108,9 @@ export function importFile(
       const { added, changed } = await applyRecords(context, id, batch);
       tally.added += added;
       tally.changed += changed;
-      onProgress?.((done += batch.length), summary.rows - dropped);
+      done += batch.length;
+      onProgress?.(done, summary.rows - dropped);
+      await recountAtDoublings(context, done);
     }
     const replaced = await voidReplaced(context, id, { ...naming, everyone: replace && dropped === 0 });
 
