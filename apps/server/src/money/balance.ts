@@ -14,23 +14,20 @@ import type { Db } from '../platform/database/engine.ts';
 import { prepared } from '../platform/database/prepared.ts';
 import type { Employment } from '../workplaces/employments.ts';
 import { todayAt } from '../workplaces/workplaces.ts';
-import { type DatedPosition, openPeriodOf, positionAt, selectPositions } from './position.ts';
+import { type DatedPosition, openPeriodOf, positionAt, positionColumns } from './position.ts';
 import type { Services } from './services.ts';
 
-export interface BalanceParams {
-  employmentId: string;
-  today: LocalDate;
-}
+/** What the daily limit counts, for each business day from this one on. */
+export const paidOutSince = (day: LocalDate) =>
+  sql<Record<LocalDate, Cents> | null>`(
+    select json_object_agg(business_date, amount) from (
+      select business_date, sum(amount) as amount from payouts
+      where employment_id = employments.id and business_date >= ${day} and status not in ('failed', 'reversed')
+      group by 1
+    ) as days)`.as('paidOut');
 
-export const selectBalance = (db: Db, { employmentId, today }: BalanceParams) =>
-  selectPositions(db)
-    .select(
-      sql<Cents>`(
-        select coalesce(sum(amount), 0) from payouts
-        where employment_id = employments.id and business_date = ${today} and status not in ('failed', 'reversed')
-      )`.as('paidOutToday'),
-    )
-    .where('employments.id', '=', employmentId);
+const selectBalance = (db: Db, { employmentId, today }: { employmentId: string; today: LocalDate }) =>
+  db.selectFrom('employments').select(positionColumns).select(paidOutSince(today)).where('id', '=', employmentId);
 
 type BalanceRow = InferResult<ReturnType<typeof selectBalance>>[number];
 
@@ -65,7 +62,7 @@ export function standingFrom(
   const balance = {
     ...balanceOf(position, { today: at.today, limitPercent: earlyAccessLimitPercent }),
     dailyLimit: cents(dailyLimitCents),
-    dailyRemaining: atLeastZero(dailyLimitCents - row.paidOutToday),
+    dailyRemaining: atLeastZero(dailyLimitCents - (row.paidOut?.[at.today] ?? 0)),
     until: { cutoffAt: cutoffAt.toISOString(), periodEnd: end, payday },
     blocked: payoutBlock(services, employment),
     sendsHeldUntil: takeoverHoldOf(employment, at.now)?.toISOString() ?? null,

@@ -41,20 +41,18 @@ const draws = sql<Draw[]>`(
 const late = sql<Cents>`(
   select coalesce(sum(amount), 0) from corrections where employment_id = employments.id and statement_id is null)`;
 
-/** One statement, so that its parts are of one moment. Its cost does not grow with settled history. */
-export const selectPositions = (db: Db) =>
-  db
-    .selectFrom('employments')
-    .select([
-      'employments.id',
-      'drawn',
-      periods.as('periods'),
-      shifts.as('shifts'),
-      draws.as('draws'),
-      late.as('late'),
-    ]);
+/** For one statement, so that they are of one moment. Their cost does not grow with settled history. */
+export const positionColumns = [
+  'drawn' as const,
+  periods.as('periods'),
+  shifts.as('shifts'),
+  draws.as('draws'),
+  late.as('late'),
+];
 
-type PositionRow = InferResult<ReturnType<typeof selectPositions>>[number];
+const selectPositions = (db: Db) => db.selectFrom('employments').select('id').select(positionColumns);
+
+type PositionRow = Omit<InferResult<ReturnType<typeof selectPositions>>[number], 'id'>;
 
 export function positionAt(row: PositionRow, now: Date) {
   const dated = row.periods.map((period) => {

@@ -7,20 +7,9 @@ import { prepared } from '../platform/database/prepared.ts';
 import { type Asker, belongsTo, ofOneWorkplace } from '../workplaces/employments.ts';
 import { isFinalized } from '../workplaces/periods.ts';
 
-const shown = [
-  'id',
-  'date',
-  'role',
-  'hours',
-  'state',
-  'provisional',
-  'cardTips',
-  'cashTips',
-  'net',
-  'updatedAt',
-] as const;
-
+const stored = ['id', 'date', 'role', 'hours', 'state', 'provisional', 'cardTips', 'cashTips', 'net'] as const;
 const hasPendingEdit = sql<boolean>`exists (select from cash_edits where shift_id = shifts.id and status = 'sent')`;
+const updatedAt = sql<string>`to_char(shifts.updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** The only way to shifts from a request, so that nobody reaches another person's. */
 const selectOwnPeriods = (db: Db, asker: Asker) =>
@@ -35,13 +24,11 @@ export const selectOwnShifts = (db: Db, asker: Asker) =>
     .innerJoin('shifts', (join) =>
       join.onRef('shifts.employmentId', '=', 'employments.id').onRef('shifts.periodStart', '=', 'periods.start'),
     )
-    .select(shown.map((column) => `shifts.${column}` as const))
-    .select(hasPendingEdit.as('editPending'));
+    .select(stored.map((column) => `shifts.${column}` as const))
+    .select([hasPendingEdit.as('editPending'), updatedAt.as('updatedAt')]);
 
 type PeriodRow = InferResult<ReturnType<typeof selectOwnPeriods>>[number];
-type ShiftRow = Omit<InferResult<ReturnType<typeof selectOwnShifts>>[number], keyof PeriodRow | 'updatedAt'> & {
-  updatedAt: Date | string;
-};
+type ShiftRow = Omit<InferResult<ReturnType<typeof selectOwnShifts>>[number], keyof PeriodRow>;
 
 function statusOf(row: ShiftRow, period: PeriodRow, now: Date): Shift['status'] {
   if (row.state === 'voided') return 'voided';
@@ -65,15 +52,15 @@ export function shiftView(row: ShiftRow, period: PeriodRow, userId: string, now:
     status: statusOf(row, period, now),
     inProgress: row.state === 'open',
     provisional: row.provisional,
-    updatedAt: new Date(row.updatedAt).toISOString(),
+    updatedAt: row.updatedAt,
   };
 }
 
 /** One JSON value, which Node reads several times faster than the same cells one by one. */
 const shiftsAsJson = sql<ShiftRow[]>`(
   select coalesce(json_agg(json_build_object(
-    ${sql.join(shown.map((column) => sql`${sql.lit(column)}, ${sql.ref(`shifts.${column}`)}`))},
-    'editPending', ${hasPendingEdit}) order by date desc, external_id desc), '[]')
+    ${sql.join(stored.map((column) => sql`${sql.lit(column)}, ${sql.ref(`shifts.${column}`)}`))},
+    'editPending', ${hasPendingEdit}, 'updatedAt', ${updatedAt}) order by date desc, external_id desc), '[]')
   from shifts where employment_id = employments.id and period_start = periods.start)`;
 
 const findShifts = prepared((db, params: Asker & { periodStart: LocalDate }) =>

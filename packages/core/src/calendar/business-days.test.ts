@@ -1,7 +1,14 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { businessDayOf, hoursBetween, instantOf, isTimeZone, startOfBusinessDay } from './business-days.ts';
+import {
+  businessDayOf,
+  earliestBusinessDay,
+  hoursBetween,
+  instantOf,
+  isTimeZone,
+  startOfBusinessDay,
+} from './business-days.ts';
 import { addDays, localDate } from './dates.ts';
 
 const newYork = 'America/New_York';
@@ -49,6 +56,12 @@ test.each([
     expect(instantMs).toBeLessThan(startOfBusinessDay(addDays(day, 1), clock).getTime());
   });
   await fc.assert(liesWithin, { seed: 1, numRuns: 1000 });
+});
+
+test('the earliest business day is that of the last time zone with the latest start', () => {
+  const last = { timezone: 'Etc/GMT+12', dayStartsAt: '23:59' };
+  for (const instant of ['2027-01-06T00:00Z', '2027-01-06T11:58Z'].map((text) => new Date(text)))
+    expect([earliestBusinessDay(instant), businessDayOf(instant, last)]).toEqual(['2027-01-04', '2027-01-04']);
 });
 
 test('a time zone must be one that exists', () => {

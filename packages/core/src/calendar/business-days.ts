@@ -68,6 +68,9 @@ export function businessDayOf(instant: Date, clock: WorkplaceClock): LocalDate {
   return day;
 }
 
+/** No workplace's business day is before this one, whatever its time zone and its day's start. */
+export const earliestBusinessDay = (instant: Date) => dateOf(1970, 1, Math.floor(instant.getTime() / dayMs) - 1);
+
 /** Hours really worked, to two decimals, across midnight and changes of the clocks. */
 export function hoursBetween(start: Date, end: Date): number {
   return Math.round((end.getTime() - start.getTime()) / 36_000) / 100;

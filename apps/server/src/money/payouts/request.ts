@@ -1,29 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
 import { businessDayOf, type LocalDate, type Payout, type PayoutRequest } from '@tiptrack/core';
-import { sql } from 'kysely';
 
 import { later } from '../../platform/clock.ts';
 import { inTransaction } from '../../platform/context.ts';
 import { prepared } from '../../platform/database/prepared.ts';
-import { isUuid } from '../../platform/database/sql.ts';
 import { Refusal } from '../../platform/errors.ts';
 import { enqueue } from '../../platform/jobs/jobs.ts';
 import { type Employment, employmentOf } from '../../workplaces/employments.ts';
-import { type BalanceParams, selectBalance, standingFrom } from '../balance.ts';
+import { standingFrom } from '../balance.ts';
 import { arrivalOf } from '../destinations.ts';
-import { lockOwnBalance, type SignedInAsker } from '../locks.ts';
 import { openPeriodOf } from '../position.ts';
 import { recordProcessor, type Services } from '../services.ts';
+import { type Facts, lockAndReadFacts, type Order } from './facts.ts';
 import { type NamedPayout, payoutByKey, payoutView } from './payouts.ts';
 import { blockedRefusal, checkAmount, checkDestination, checkRecipient } from './refusals.ts';
 import { firstCheckAfterMs } from './status.ts';
-
-interface Order {
-  asker: SignedInAsker;
-  key: string;
-  request: PayoutRequest;
-}
 
 type Outcome = { payout: Payout; isNew: boolean };
 
@@ -34,39 +26,6 @@ const contentsOf = (request: PayoutRequest) => ({
   recipientId: request.type === 'peer' ? request.recipientId : null,
   note: (request.type === 'peer' && request.note) || null,
 });
-
-interface FactParams extends BalanceParams {
-  key: string;
-  processor: string | null;
-  targetId: string | null;
-}
-
-/** Everything that decides a payout, in one statement. */
-const readFacts = prepared((db, params: FactParams) =>
-  selectBalance(db, params).select([
-    sql<boolean>`exists (select from payouts where employment_id = employments.id and idempotency_key = ${params.key})`.as(
-      'isRepeat',
-    ),
-    sql<{
-      type: 'card' | 'bank';
-      label: string;
-      last4: string;
-      instant: boolean;
-      disabled: boolean;
-      heldUntil: string | null;
-    } | null>`(
-      select json_build_object(
-        'type', type, 'label', label, 'last4', last4, 'instant', instant, 'disabled', disabled, 'heldUntil', held_until)
-      from destinations
-      where id = ${params.targetId} and employment_id = employments.id and processor = ${params.processor} and not removed
-    )`.as('destination'),
-    sql<{ name: string; isSender: boolean; active: boolean; manager: boolean; role: string } | null>`(
-      select json_build_object(
-        'name', display_name, 'isSender', id = employments.id, 'active', active, 'manager', manager, 'role', role)
-      from employments as teammate where id = ${params.targetId} and workplace_id = employments.workplace_id
-    )`.as('recipient'),
-  ]),
-);
 
 const insertWithEntry = prepared((db, payout: NamedPayout & { cause: 'early' | 'sent' }) => {
   const { id, employmentId, idempotencyKey, type, amount, destinationId, recipientId, note, status, test } = payout;
@@ -93,21 +52,13 @@ async function repeatOf({ db }: Services, employment: Employment, { key, request
 /** The check, the reservation, the key and the job commit together, under the employment's lock. */
 async function reserve(
   services: Services,
-  employment: Employment,
+  facts: Facts,
   order: Order,
   at: { now: Date; today: LocalDate; fundsShort: boolean },
 ): Promise<Outcome> {
   const { db, processor } = services;
   const contents = contentsOf(order.request);
-  const target = contents.destinationId ?? contents.recipientId ?? '';
-  const [facts] = await readFacts(db, {
-    employmentId: employment.id,
-    today: at.today,
-    key: order.key,
-    processor: processor?.name ?? null,
-    targetId: isUuid(target) ? target : null,
-  });
-  if (!facts) throw new Error('An employment is never deleted.');
+  const employment: Employment = facts;
   if (facts.isRepeat) return repeatOf(services, employment, order);
 
   const { position, balance } = standingFrom(services, employment, facts, at);
@@ -163,11 +114,11 @@ async function areFundsShort(services: Services, { asker, request }: Order): Pro
 export async function requestPayout(outer: Services, order: Order): Promise<Outcome> {
   const fundsShort = await areFundsShort(outer, order);
   const outcome = await inTransaction(outer, async (services) => {
-    const employment = await lockOwnBalance(services, order.asker);
+    const facts = await lockAndReadFacts(services, order);
     // Read under the lock, so that a payout which waited for a cut-off is on the far side of it.
     const now = services.clock.now();
-    const today = businessDayOf(now, employment.settings);
-    return today > employment.periodsThrough ? null : reserve(services, employment, order, { now, today, fundsShort });
+    const today = businessDayOf(now, facts.settings);
+    return today > facts.periodsThrough ? null : reserve(services, facts, order, { now, today, fundsShort });
   });
   if (outcome) return outcome;
 

@@ -12,8 +12,8 @@ class Placeholder {
 
 const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(String(name)) });
 
-/** A `write` returns no rows, so its caller can go on before it is answered. */
-type Kind = 'read' | 'write';
+/** Nobody reads the answer to a `write` or a `lock`, so its caller can go on before it comes. */
+type Kind = 'read' | 'write' | 'lock';
 const hotStatements = new Map<string, { name: string; kind: Kind }>();
 
 export const hotStatementOf = (sql: string) => hotStatements.get(sql);
@@ -28,13 +28,16 @@ export function markHot(sql: string, kind: Kind): string {
  * A query for a hot path, compiled once. `build` gets placeholders in place of the parameters,
  * so it may pass them on but never look at them.
  */
-export function prepared<Params extends object, Row>(build: (db: Db, params: Params) => Compilable<Row>) {
+export function prepared<Params extends object, Row>(
+  build: (db: Db, params: Params) => Compilable<Row>,
+  kind?: 'lock',
+) {
   let compiled: CompiledQuery<Row> | undefined;
 
   return async (db: Db, params: Params): Promise<Row[]> => {
     if (!compiled) {
       compiled = build(db, placeholders as Params).compile();
-      markHot(compiled.sql, compiled.query.kind === 'SelectQueryNode' ? 'read' : 'write');
+      markHot(compiled.sql, kind ?? (compiled.query.kind === 'SelectQueryNode' ? 'read' : 'write'));
     }
     const parameters = compiled.parameters.map((value) =>
       value instanceof Placeholder ? params[value.name as keyof Params] : value,
