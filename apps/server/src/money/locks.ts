@@ -1,9 +1,10 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Context } from '../platform/context.ts';
+import type { Db } from '../platform/database/engine.ts';
 import { prepared } from '../platform/database/prepared.ts';
 import { anyOf } from '../platform/database/sql.ts';
-import { type Asker, belongsTo } from '../workplaces/employments.ts';
+import type { Tables } from '../platform/database/tables.ts';
 
 /** Whatever changes a balance holds its employment's row. Always in one order, so that nothing deadlocks. */
 export async function lockBalances({ db }: Context, which: { ids: readonly string[] } | { workplaceId: string }) {
@@ -17,23 +18,18 @@ export async function lockBalances({ db }: Context, which: { ids: readonly strin
     .execute();
 }
 
-export type SignedInAsker = Asker & { sessionId: string };
+export type WhenHeld = 'wait' | 'skip';
 
-const lockAndNote = prepared((db, asker: SignedInAsker) => {
-  const own = db
-    .selectFrom('employments')
-    .select('id')
-    .where((eb) => belongsTo(eb, asker))
-    .where((eb) => eb.exists(db.selectFrom('sessions').where('id', '=', asker.sessionId)))
-    .orderBy('id')
-    .forNoKeyUpdate();
-  return db.selectNoFrom(sql`set_config('tiptrack.locked', array(${own})::text, true)`.as('locked'));
-}, 'lock');
-
-/** The same lock on the asker's employments, if their sign-in is alive. It travels with the statement that follows. */
-export async function lockOwnBalance({ db }: Context, asker: SignedInAsker): Promise<void> {
-  await lockAndNote(db, asker);
+/** The same lock for a hot path. It travels with the statement that follows, which asks `isLocked` what it got. */
+export function lockAndNote<Params extends object>(
+  whenHeld: WhenHeld,
+  find: (db: Db, params: Params) => SelectQueryBuilder<Tables, 'employments', object>,
+) {
+  return prepared((db, params: Params) => {
+    const ids = find(db, params).select('employments.id').orderBy('employments.id').forNoKeyUpdate('employments');
+    const locked = whenHeld === 'skip' ? ids.skipLocked() : ids;
+    return db.selectNoFrom(sql`set_config('tiptrack.locked', array(${locked})::text, true)`.as('locked'));
+  }, 'lock');
 }
 
-/** For that following statement, which must not see an employment that was linked after the lock was taken. */
 export const isLocked = sql<boolean>`employments.id = any(current_setting('tiptrack.locked')::uuid[])`;

@@ -23,16 +23,18 @@ export const askerOf = (request: {
   workplaceId: request.query.workplace ?? null,
 });
 
+type AskerInSql = { [Field in keyof Asker]: Asker[Field] | Expression<Asker[Field]> };
+
 /** Compared as text, so that an id which is no UUID is simply not found. */
 export function belongsTo(
   eb: ExpressionBuilder<Tables, 'employments'>,
-  { userId, workplaceId }: Asker,
+  { userId, workplaceId }: AskerInSql,
 ): Expression<SqlBool> {
   const workplace = sql<string>`${eb.ref('employments.workplaceId')}::text`;
   return eb('employments.userId', '=', userId).and(workplace, '=', sql<string>`coalesce(${workplaceId}, ${workplace})`);
 }
 
-export const selectEmployments = (db: Db, asker: Asker) =>
+export const selectEmployments = (db: Db, asker: AskerInSql) =>
   db
     .selectFrom('employments')
     .where((eb) => belongsTo(eb, asker))

@@ -1,31 +1,25 @@
-import { randomUUID } from 'node:crypto';
+import { businessDayOf, type Payout } from '@tiptrack/core';
+import DataLoader from 'dataloader';
 
-import { businessDayOf, type LocalDate, type Payout, type PayoutRequest } from '@tiptrack/core';
-
-import { later } from '../../platform/clock.ts';
+import { checkSignIn } from '../../accounts/authentication.ts';
 import { inTransaction } from '../../platform/context.ts';
 import { prepared } from '../../platform/database/prepared.ts';
 import { Refusal } from '../../platform/errors.ts';
 import { enqueue } from '../../platform/jobs/jobs.ts';
 import { type Employment, employmentOf } from '../../workplaces/employments.ts';
-import { standingFrom } from '../balance.ts';
-import { arrivalOf } from '../destinations.ts';
-import { openPeriodOf } from '../position.ts';
+import type { WhenHeld } from '../locks.ts';
 import { recordProcessor, type Services } from '../services.ts';
-import { type Facts, lockAndReadFacts, type Order } from './facts.ts';
+import { contentsOf, decide } from './decide.ts';
+import { lockAndReadFacts, maxOrdersAtOnce, type Order } from './facts.ts';
 import { type NamedPayout, payoutByKey, payoutView } from './payouts.ts';
-import { blockedRefusal, checkAmount, checkDestination, checkRecipient } from './refusals.ts';
-import { firstCheckAfterMs } from './status.ts';
 
 type Outcome = { payout: Payout; isNew: boolean };
 
-const contentsOf = (request: PayoutRequest) => ({
-  type: request.type,
-  amount: request.amount,
-  destinationId: request.type === 'early' ? request.destinationId : null,
-  recipientId: request.type === 'peer' ? request.recipientId : null,
-  note: (request.type === 'peer' && request.note) || null,
-});
+type Verdict =
+  | { kind: 'made'; payout: NamedPayout; userId: string }
+  | { kind: 'repeat'; employment: Employment }
+  | { kind: 'refused'; error: unknown }
+  | { kind: 'undecided' };
 
 const insertWithEntry = prepared((db, payout: NamedPayout & { cause: 'early' | 'sent' }) => {
   const { id, employmentId, idempotencyKey, type, amount, destinationId, recipientId, note, status, test } = payout;
@@ -40,6 +34,46 @@ const insertWithEntry = prepared((db, payout: NamedPayout & { cause: 'early' | '
     .values({ employmentId, cause, amount, periodStart, payoutId: id, at: createdAt });
 });
 
+async function store(services: Services, payouts: readonly NamedPayout[]): Promise<void> {
+  if (payouts.length === 0 || !services.processor) return;
+  await recordProcessor(services, services.processor);
+  for (const payout of payouts)
+    await insertWithEntry(services.db, { ...payout, cause: payout.type === 'early' ? 'early' : 'sent' });
+  await enqueue(
+    services,
+    'submit-payout',
+    payouts.map(({ id }) => ({ payoutId: id })),
+  );
+}
+
+/** Each order's check, reservation, key and job commit together, under its employment's lock. */
+function reserve(outer: Services, orders: readonly Order[], whenHeld: WhenHeld): Promise<Verdict[]> {
+  return inTransaction(outer, async (services) => {
+    const found = await lockAndReadFacts(services, orders, whenHeld);
+    // Read under the lock, so that a payout which waited for a cut-off is on the far side of it.
+    const now = services.clock.now();
+
+    const verdicts = orders.map((order, place): Verdict => {
+      const facts = found[place];
+      // The facts hold for an employment's first order only.
+      if (!facts || found.findIndex((other) => other?.id === facts.id) < place) return { kind: 'undecided' };
+      if (facts.isRepeat) return { kind: 'repeat', employment: facts };
+      const today = businessDayOf(now, facts.settings);
+      if (today > facts.periodsThrough) return { kind: 'undecided' };
+      try {
+        return { kind: 'made', payout: decide(services, facts, order, { now, today }), userId: facts.userId };
+      } catch (error) {
+        return { kind: 'refused', error };
+      }
+    });
+    await store(
+      services,
+      verdicts.flatMap((verdict) => (verdict.kind === 'made' ? [verdict.payout] : [])),
+    );
+    return verdicts;
+  });
+}
+
 async function repeatOf({ db }: Services, employment: Employment, { key, request }: Order): Promise<Outcome> {
   const made = await payoutByKey(db, employment.id, key).executeTakeFirstOrThrow();
   const differs = Object.entries(contentsOf(request)).some(
@@ -49,59 +83,22 @@ async function repeatOf({ db }: Services, employment: Employment, { key, request
   return { payout: payoutView(made, employment.userId), isNew: false };
 }
 
-/** The check, the reservation, the key and the job commit together, under the employment's lock. */
-async function reserve(
-  services: Services,
-  facts: Facts,
-  order: Order,
-  at: { now: Date; today: LocalDate; fundsShort: boolean },
-): Promise<Outcome> {
-  const { db, processor } = services;
-  const contents = contentsOf(order.request);
-  const employment: Employment = facts;
-  if (facts.isRepeat) return repeatOf(services, employment, order);
+async function outcomeOf(services: Services, order: Order, verdict: Verdict | undefined): Promise<Outcome> {
+  if (verdict?.kind === 'made') return { payout: payoutView(verdict.payout, verdict.userId), isNew: true };
+  if (verdict?.kind === 'repeat') return repeatOf(services, verdict.employment, order);
+  if (verdict?.kind === 'refused') throw verdict.error;
 
-  const { position, balance } = standingFrom(services, employment, facts, at);
-  const { destination, recipient } = facts;
-  if (!processor || balance.blocked) throw blockedRefusal(balance.blocked ?? 'payouts_off');
-  if (contents.type === 'early') checkDestination(destination, at.now);
-  else checkRecipient(recipient, employment.settings, balance);
-  checkAmount(contents.amount, balance);
-  if (at.fundsShort)
-    throw new Refusal('employer_funds_short', "Your employer's payout account is short. Your tips are safe.");
-
-  const payout: NamedPayout = {
-    ...contents,
-    id: randomUUID(),
-    employmentId: employment.id,
-    idempotencyKey: order.key,
-    status: 'requested',
-    failureReason: null,
-    test: processor.test,
-    businessDate: at.today,
-    periodStart: openPeriodOf(position).start,
-    arrivesOn: destination && arrivalOf(destination, at.now),
-    checkAt: later(at.now, firstCheckAfterMs),
-    createdAt: at.now,
-    processingAt: null,
-    paidAt: null,
-    failedAt: null,
-    reversedAt: null,
-    senderUserId: employment.userId,
-    senderName: employment.displayName,
-    recipientName: recipient?.name ?? null,
-    destinationType: destination?.type ?? null,
-    label: destination?.label ?? null,
-    last4: destination?.last4 ?? null,
-  };
-  await recordProcessor(services, processor);
-  await insertWithEntry(db, { ...payout, cause: contents.type === 'early' ? 'early' : 'sent' });
-  await enqueue(services, 'submit-payout', [{ payoutId: payout.id }]);
-  return { payout: payoutView(payout, employment.userId), isNew: true };
+  // These refuse whoever may not ask, and store a new period, whose lock must come before a balance's.
+  await checkSignIn(services, order.sessionId);
+  await employmentOf(services, order.asker);
+  const [alone] = await reserve(services, [order], 'wait');
+  return outcomeOf(services, order, alone);
 }
 
+type Asked = Omit<Order, 'fundsShort'>;
+
 /** Asked before the lock is taken. If the bank does not answer, the transfer itself will tell. */
-async function areFundsShort(services: Services, { asker, request }: Order): Promise<boolean> {
+async function areFundsShort(services: Services, { asker, request }: Asked): Promise<boolean> {
   if (request.type !== 'early' || !services.processor?.fundingBalance) return false;
   const { fundingAccountId } = (await employmentOf(services, asker)).settings;
   if (!fundingAccountId) return true;
@@ -111,18 +108,15 @@ async function areFundsShort(services: Services, { asker, request }: Order): Pro
   );
 }
 
-export async function requestPayout(outer: Services, order: Order): Promise<Outcome> {
-  const fundsShort = await areFundsShort(outer, order);
-  const outcome = await inTransaction(outer, async (services) => {
-    const facts = await lockAndReadFacts(services, order);
-    // Read under the lock, so that a payout which waited for a cut-off is on the far side of it.
-    const now = services.clock.now();
-    const today = businessDayOf(now, facts.settings);
-    return today > facts.periodsThrough ? null : reserve(services, facts, order, { now, today, fundsShort });
+/** Orders that arrive together share a transaction, which waits for no lock. One that has to wait goes on alone. */
+export function payoutTaker(services: Services): (asked: Asked) => Promise<Outcome> {
+  const together = new DataLoader((orders: readonly Order[]) => reserve(services, orders, 'skip'), {
+    cache: false,
+    maxBatchSize: maxOrdersAtOnce,
+    batchScheduleFn: (send) => void setImmediate(send),
   });
-  if (outcome) return outcome;
-
-  // A new period has begun. Storing it takes the workplace's lock, which must come before a balance's.
-  await employmentOf(outer, order.asker);
-  return requestPayout(outer, order);
+  return async (asked) => {
+    const order = { ...asked, fundsShort: await areFundsShort(services, asked) };
+    return outcomeOf(services, order, await together.load(order));
+  };
 }

@@ -7,11 +7,13 @@ import { askerOf, employmentOf } from '../../workplaces/employments.ts';
 import type { Services } from '../services.ts';
 import { findOwnPayout, payoutByKey, payoutsOf, payoutView } from './payouts.ts';
 import { onTransferNews } from './processing.ts';
-import { requestPayout } from './request.ts';
+import { payoutTaker } from './request.ts';
 
 const Cursor = v.pipe(v.string(), v.digits(), v.maxLength(15));
 
 export function addPayoutRoutes(api: Api, services: Services): void {
+  const takePayout = payoutTaker(services);
+
   api.get(
     '/payouts',
     {
@@ -49,9 +51,14 @@ export function addPayoutRoutes(api: Api, services: Services): void {
       },
     },
     async (request, reply) => {
-      const asker = { ...askerOf(request), sessionId: request.signedIn.sessionId };
-      const order = { asker, key: request.headers['idempotency-key'], request: request.body };
-      const { payout, isNew } = await requestPayout(services, order);
+      const { signedIn, headers, body } = request;
+      const order = {
+        asker: askerOf(request),
+        sessionId: signedIn.sessionId,
+        key: headers['idempotency-key'],
+        request: body,
+      };
+      const { payout, isNew } = await takePayout(order);
       return reply.status(isNew ? 201 : 200).send(payout);
     },
   );

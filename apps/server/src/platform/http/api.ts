@@ -1,5 +1,6 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
+import { Id } from '@tiptrack/core';
 import type { FastifyBaseLogger, FastifyInstance, FastifyTypeProvider } from 'fastify';
 import * as v from 'valibot';
 
@@ -34,7 +35,7 @@ declare module 'fastify' {
 }
 
 export const IdParams = v.object({ id: v.string() });
-export const WorkplaceQuery = v.object({ workplace: v.optional(v.string()) });
+export const WorkplaceQuery = v.object({ workplace: v.optional(Id) });
 export const NoContent = v.undefined();
 
 /** Routes whose signature covers the body's exact bytes get it as text. */
