@@ -82,7 +82,7 @@ test('the daily record names rules, keeps sends apart and marks provisional figu
   await world.advance(10_000);
 
   expect(await rowsOf(ana, 'record=daily&year=2027')).toMatchObject([
-    { 'Net tips': '85.00', 'Paid to': "'=Bar (Busser): −$15.00", Provisional: '' },
+    { 'Net tips': '85.00', 'Paid to': "'=Bar (Busser): $15.00", Provisional: '' },
     { 'Net tips': '7.00', Provisional: 'yes' },
     { 'Net tips': '0.00', 'Sent to teammates': '-20.00', Teammate: 'Ben Okafor' },
   ]);

@@ -1,6 +1,7 @@
 import {
   businessDayOf,
   type DateRange,
+  cents,
   formatMoney,
   isWithin,
   type LocalDate,
@@ -48,7 +49,7 @@ export async function gatherPapers(
       .map(({ ruleId, amount }) => {
         const rule = rules.get(job.workplaceId)?.find(({ id }) => id === ruleId);
         const roles = rule?.targetRoles.length ? ` (${rule.targetRoles.join(', ')})` : '';
-        return `${rule?.name ?? t.unnamed}${roles}: ${formatMoney(amount)}`;
+        return `${rule?.name ?? t.unnamed}${roles}: ${formatMoney(cents(-amount))}`;
       });
 
   return {
