@@ -9,7 +9,7 @@ export const TimeZone = createContext<string | undefined>(undefined);
 const monthAndDay = { month: 'short', day: 'numeric' } as const;
 const clock = { hour: 'numeric', minute: '2-digit' } as const;
 
-export function createFormat(locale: Locale, timeZone: string | undefined) {
+function createFormat(locale: Locale, timeZone: string | undefined) {
   const formatter = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(`${locale}-US`, options);
   function ofDates(options: Intl.DateTimeFormatOptions) {
     const inUtc = formatter({ ...options, timeZone: 'UTC' });

@@ -4,7 +4,7 @@ import { Inline, Stack } from './Stack';
 import { useUiStrings } from './strings';
 import { radius, size, useColors } from './theme';
 
-export function Skeleton({ width = '100%', height = 16 }: { width?: DimensionValue; height?: number }) {
+function Skeleton({ width = '100%', height = 16 }: { width?: DimensionValue; height?: number }) {
   const colors = useColors();
   return <View style={{ width, height, borderRadius: radius.control, backgroundColor: colors.tint }} />;
 }

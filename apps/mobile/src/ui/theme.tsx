@@ -64,7 +64,7 @@ const onField = (page: Colors): Colors => ({
   onAccent: page.field,
 });
 
-export const palettes = { light, dark };
+const palettes = { light, dark };
 const fieldPalettes = { light: onField(light), dark: onField(dark) };
 
 const IsOnField = createContext(false);
