@@ -1,7 +1,7 @@
 import {
   businessDayOf,
-  type DateRange,
   cents,
+  type DateRange,
   formatMoney,
   isWithin,
   type LocalDate,
