@@ -87,6 +87,11 @@ test('an Increase payout is paid, and then returned', async ({ page, world, bank
     accountNumber: '987654321',
     password,
   });
+  for (const screen of ['money', 'early-access']) {
+    await page.goto(`/app/${screen}`);
+    await expect(page.getByText(/^Checking/)).toBeVisible();
+    await expect(page.getByText(/Company card/)).toHaveCount(0);
+  }
   expect((await ana.takeEarly(100_001, account.id)).body.code).toBe('employer_funds_short');
   const { body: payout } = await ana.takeEarly(5000, account.id);
   await world.settle();
