@@ -29,7 +29,7 @@ export function lockAndNote<Params extends object>(
     const ids = find(db, params).select('employments.id').orderBy('employments.id').forNoKeyUpdate('employments');
     const locked = whenHeld === 'skip' ? ids.skipLocked() : ids;
     return db.selectNoFrom(sql`set_config('tiptrack.locked', array(${locked})::text, true)`.as('locked'));
-  }, 'lock');
+  }, 'write');
 }
 
 export const isLocked = sql<boolean>`employments.id = any(current_setting('tiptrack.locked')::uuid[])`;

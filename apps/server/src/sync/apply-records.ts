@@ -132,6 +132,15 @@ function causeOf(
   return isEdit ? 'cashEdit' : 'correction';
 }
 
+/** Those that are not voided yet, as `voidShifts` takes them. */
+export const voidableShifts = ({ db }: Context, workplaceId: string) =>
+  db
+    .selectFrom('shifts')
+    .innerJoin('employments', 'employments.id', 'shifts.employmentId')
+    .select(['externalId as shiftId', 'employeeRef', 'date', 'shifts.role', 'hours'])
+    .where('shifts.workplaceId', '=', workplaceId)
+    .where('state', '!=', 'voided');
+
 /** Voids the stored shifts of these dates that the tip system no longer has. Returns how many. */
 export async function voidMissing(
   context: Context,
@@ -139,13 +148,8 @@ export async function voidMissing(
   { start, end }: DateRange,
   present: ReadonlySet<string>,
 ): Promise<number> {
-  const stored = await context.db
-    .selectFrom('shifts')
-    .innerJoin('employments', 'employments.id', 'shifts.employmentId')
-    .select(['externalId as shiftId', 'employeeRef', 'date', 'shifts.role', 'hours'])
-    .where('shifts.workplaceId', '=', workplaceId)
+  const stored = await voidableShifts(context, workplaceId)
     .where((eb) => eb.between('date', start, end))
-    .where('state', '!=', 'voided')
     .execute();
   const missing = stored.filter(({ shiftId }) => !present.has(shiftId));
   await voidShifts(context, workplaceId, missing);

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../platform/context.ts';
 import { OperatorError } from '../platform/errors.ts';
-import { recordsPerBatch, voidShifts } from './apply-records.ts';
+import { recordsPerBatch, voidableShifts, voidShifts } from './apply-records.ts';
 
 export async function openStage({ db }: Context): Promise<void> {
   await sql`create temporary table staged_shifts (
@@ -26,16 +26,10 @@ export async function numberRepeats({ db }: Context): Promise<void> {
     throw new OperatorError(`Row ${rows[0].line}: the shift id ${rows[0].givenId} is on an earlier row too.`);
 }
 
-const storedAt = ({ db }: Context, workplaceId: string) =>
-  db
-    .selectFrom('shifts')
-    .innerJoin('employments', 'employments.id', 'shifts.employmentId')
-    .where('shifts.workplaceId', '=', workplaceId)
-    .where('state', '!=', 'voided');
-
 /** Figures from before pooling never take the place of final ones. Returns how many rows that leaves out. */
 export async function dropWhereFinal(context: Context, workplaceId: string): Promise<number> {
-  const finalDays = storedAt(context, workplaceId)
+  const finalDays = voidableShifts(context, workplaceId)
+    .clearSelect()
     .select(['employeeRef', 'date'])
     .where('state', '=', 'closed')
     .where('provisional', 'is', null);
@@ -85,10 +79,7 @@ export async function voidReplaced(
       .select(['shiftId', 'employeeRef', 'givenId'])
       .where('date', '=', date)
       .execute();
-    const stored = await storedAt(context, workplaceId)
-      .select(['externalId as shiftId', 'employeeRef', 'date', 'shifts.role', 'hours'])
-      .where('date', '=', date)
-      .execute();
+    const stored = await voidableShifts(context, workplaceId).where('date', '=', date).execute();
 
     const ids = new Set(staged.map(({ shiftId }) => shiftId));
     const byPerson = Map.groupBy(staged, ({ employeeRef }) => employeeRef);

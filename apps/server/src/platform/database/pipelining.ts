@@ -45,7 +45,7 @@ function sharedReads(pool: pg.Pool) {
 }
 
 /**
- * Kysely's pool. In a transaction nobody waits for `begin`, a hot write or a hot lock: they travel with the next statement,
+ * Kysely's pool. In a transaction nobody waits for `begin` or for a hot write: they travel with the next statement,
  * which fails if they did. PostgreSQL never commits a transaction in which a statement has failed.
  */
 export function pipelining(pool: pg.Pool) {
@@ -63,7 +63,7 @@ export function pipelining(pool: pg.Pool) {
       client ??= await pool.connect();
       const answer = send(client, text, values);
       if (['begin', 'commit', 'rollback'].includes(text)) inTransaction = text === 'begin';
-      if (inTransaction && (text === 'begin' || kind === 'write' || kind === 'lock')) {
+      if (inTransaction && (text === 'begin' || kind === 'write')) {
         answer.catch(() => {});
         unanswered.push(answer);
         return noAnswer;

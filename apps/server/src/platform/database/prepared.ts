@@ -12,8 +12,8 @@ class Placeholder {
 
 const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(String(name)) });
 
-/** Nobody reads the answer to a `write` or a `lock`, so its caller can go on before it comes. */
-type Kind = 'read' | 'write' | 'lock';
+/** Nobody reads the answer to a `write`, so its caller can go on before it comes. */
+type Kind = 'read' | 'write';
 const hotStatements = new Map<string, { name: string; kind: Kind }>();
 
 export const hotStatementOf = (sql: string) => hotStatements.get(sql);
@@ -26,12 +26,9 @@ export function markHot(sql: string, kind: Kind): string {
 
 /**
  * A query for a hot path, compiled once. `build` gets placeholders in place of the parameters,
- * so it may pass them on but never look at them.
+ * so it may pass them on but never look at them. A `select` counts as a read unless `kind` says otherwise.
  */
-export function prepared<Params extends object, Row>(
-  build: (db: Db, params: Params) => Compilable<Row>,
-  kind?: 'lock',
-) {
+export function prepared<Params extends object, Row>(build: (db: Db, params: Params) => Compilable<Row>, kind?: Kind) {
   let compiled: CompiledQuery<Row> | undefined;
 
   return async (db: Db, params: Params): Promise<Row[]> => {

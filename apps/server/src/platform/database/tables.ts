@@ -22,7 +22,6 @@ import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely'
 /** Read as a value, written as JSON text. */
 type Json<Value> = ColumnType<Value, string, string>;
 
-/** The schema as the code sees it. Columns are snake_case in SQL. */
 /** Temporary, during an import. */
 interface StagedShifts {
   line: number;
@@ -34,6 +33,7 @@ interface StagedShifts {
   record: string;
 }
 
+/** The schema as the code sees it. Columns are snake_case in SQL. */
 export interface Tables {
   stagedShifts: StagedShifts;
   installation: { secretFingerprint: string; processor: string | null };
